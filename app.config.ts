@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import palettes from './src/theme/palettes.json';
+
+const APP_ID = 'app.wakeline';
+const BRAND_COLOR = palettes.light.heroStart;
+const BACKGROUND_LOCATION_TEXT =
+  'Wakeline records your trip and watches your anchor while the screen is off. Your position stays on this phone.';
+
+const config: ExpoConfig = {
+  name: 'Wakeline',
+  slug: 'wakeline',
+  scheme: 'wakeline',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    // modules/backup-exclusion excludes the database in the same way.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // expo-task-manager delivers fixes through persisted jobs, which require this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    'expo-asset',
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+    'expo-status-bar',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Wakeline uses your position to draw your route and mark your spots. It stays on this phone.',
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
+        locationAlwaysPermission: BACKGROUND_LOCATION_TEXT,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/icons/notification.png',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/icons/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;
