@@ -1,0 +1,87 @@
+import { getCalendars } from 'expo-localization';
+
+import { createQuantity, type Quantity } from './formatQuantity';
+import { t } from './translate';
+import { MINUTE_MS } from '../lib/time';
+
+const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock === true;
+
+const DATE_STYLES = {
+  /** Saturday, June 12 */
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Sat, Jun 12 */
+  short: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Sat, Jun 12, 2027 */
+  shortWithYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
+  /** Jun 12 */
+  monthAndDay: { month: 'short', day: 'numeric' },
+  /** June 2027 */
+  monthAndYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+// Formatters are slow to construct. They use UTC so that a change of time zone cannot outdate them.
+const dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+function toWallClock(timeMs: number): Date {
+  return new Date(timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS);
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatDate(timeMs: number, style: DateStyle): string {
+  dateFormatters[style] ??= new Intl.DateTimeFormat('en-US', {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormatters[style].format(toWallClock(timeMs));
+}
+
+/** Follows the phone's 12- or 24-hour setting. The unit is AM, PM or empty. */
+export function formatTime(timeMs: number): Quantity {
+  const wallClock = toWallClock(timeMs);
+  const hour = wallClock.getUTCHours();
+  const minutes = padTwoDigits(wallClock.getUTCMinutes());
+  if (USES_24_HOUR_CLOCK) return createQuantity(`${padTwoDigits(hour)}:${minutes}`, '');
+  return createQuantity(`${hour % 12 || 12}:${minutes}`, t(hour < 12 ? 'time.am' : 'time.pm'));
+}
+
+/** Sat, Jun 12 · 8:53 AM */
+export function formatDateTime(timeMs: number, style: DateStyle = 'short'): string {
+  return `${formatDate(timeMs, style)} · ${formatTime(timeMs).text}`;
+}
+
+/** Sat, Jun 12, 2027 · 8:53 AM – 1:05 PM. The end has its own date when it is on another day. */
+export function formatTimeSpan(startMs: number, endMs: number): string {
+  const isSameDay = formatDate(startMs, 'shortWithYear') === formatDate(endMs, 'shortWithYear');
+  return `${formatDateTime(startMs, 'shortWithYear')} – ${isSameDay ? formatTime(endMs).text : formatDateTime(endMs)}`;
+}
+
+function splitDuration(durationSec: number): { hours: number; minutes: number; seconds: number } {
+  return {
+    hours: Math.floor(durationSec / 3600),
+    minutes: Math.floor(durationSec / 60) % 60,
+    seconds: Math.floor(durationSec) % 60,
+  };
+}
+
+/** 0:48:12 */
+export function formatTimer(durationSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  return `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+}
+
+/** The figure is "4:12" with the unit "h"; the text is "4 h 12 min". */
+export function formatDuration(durationSec: number): Quantity {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  if (hours === 0 && minutes === 0) return createQuantity(String(seconds), t('time.secondUnit'));
+  if (hours === 0) return createQuantity(String(minutes), t('time.minuteUnit'));
+  if (minutes === 0) return createQuantity(String(hours), t('time.hourUnit'));
+  return {
+    value: `${hours}:${padTwoDigits(minutes)}`,
+    unit: t('time.hourUnit'),
+    text: t('time.hoursAndMinutes', { hours, minutes: padTwoDigits(minutes) }),
+  };
+}
