@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+import type { AppStateService } from '../services/system';
+
+export const appState: AppStateService = {
+  isForeground: () => AppState.currentState === 'active',
+  addChangeListener(listener) {
+    AppState.addEventListener('change', listener);
+  },
+};

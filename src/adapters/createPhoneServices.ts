@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appState } from './appState';
+import { location } from './location';
+import { NativeMapView } from './NativeMapView';
+import { sqlite } from './sqlite';
+import { createSystemService } from './system';
+import { configureTileProvider } from './tileProvider';
+import type { Services } from '../services/services';
+
+export function createPhoneServices(): Services {
+  return {
+    appState,
+    keyValue: AsyncStorage,
+    location,
+    map: {
+      MapView: NativeMapView,
+      tileProvider: configureTileProvider(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    },
+    sqlite,
+    system: createSystemService(),
+  };
+}

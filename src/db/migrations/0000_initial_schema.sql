@@ -1,0 +1,57 @@
+CREATE TABLE `track_points` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`trip_id` text NOT NULL,
+	`segment_index` integer NOT NULL,
+	`timestamp_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracy_m` real NOT NULL,
+	`speed_ms` real,
+	`heading_deg` real,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `track_points_by_trip` ON `track_points` (`trip_id`);--> statement-breakpoint
+CREATE TABLE `trip_routes` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`route` text NOT NULL,
+	`interruption` text,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`status` text NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`ended_at_ms` integer,
+	`distance_m` real DEFAULT 0 NOT NULL,
+	`duration_sec` integer DEFAULT 0 NOT NULL,
+	`moving_sec` integer DEFAULT 0 NOT NULL,
+	`max_speed_ms` real DEFAULT 0 NOT NULL,
+	`is_demo` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`thumbnail_route` text DEFAULT '[]' NOT NULL,
+	`checkpoint` text
+);
+--> statement-breakpoint
+CREATE INDEX `trips_by_start` ON `trips` (`status`,`started_at_ms`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `trips_one_unfinished` ON `trips` ((status <> 'ended')) WHERE status <> 'ended';--> statement-breakpoint
+CREATE TABLE `waypoints` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trip_id` text,
+	`category` text NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`is_demo` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `waypoints_by_creation` ON `waypoints` (`created_at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `waypoints_by_position` ON `waypoints` (`lat`,`lon`);--> statement-breakpoint
+CREATE INDEX `waypoints_by_trip` ON `waypoints` (`trip_id`);

@@ -1,0 +1,17 @@
+import type { LocationService } from './location';
+import type { MapService } from './map';
+import type { KeyValueService, SqliteService } from './storage';
+import type { AppStateService, SystemService } from './system';
+import { createRequiredContext } from '../lib/requiredContext';
+
+/** Everything that touches the device or the network. An entry point creates it. */
+export interface Services {
+  appState: AppStateService;
+  keyValue: KeyValueService;
+  location: LocationService;
+  map: MapService;
+  sqlite: SqliteService;
+  system: SystemService;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,0 +1,17 @@
+export interface AppStateService {
+  isForeground: () => boolean;
+  addChangeListener: (listener: () => void) => void;
+}
+
+export interface SystemService {
+  createUuid: () => string;
+  hideSplashScreen: () => void;
+  playSuccessHaptic: () => void;
+  /** Returns the function that releases this request. */
+  keepScreenAwake: () => () => void;
+  /** Takes over Android's back button. Returns the function that releases it. */
+  captureBackButton: (onPress: () => void) => () => void;
+  openAppSettings: () => Promise<void>;
+  openLocationSettings: () => Promise<void>;
+  openUrl: (url: string) => Promise<void>;
+}

@@ -1,0 +1,22 @@
+import { createFakeAppState, type FakeAppState } from './fakeAppState';
+import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { createFakeSystem, type FakeSystem } from './fakeSystem';
+import { createFaultySqlite, type FaultySqlite } from './faultySqlite';
+import type { SqliteService } from '../../src/services/storage';
+
+/** The controllable services that the tests and the browser preview share. */
+export interface FakeDevice {
+  appState: FakeAppState;
+  location: FakeLocation;
+  sqlite: FaultySqlite;
+  system: FakeSystem;
+}
+
+export function createFakeDevice(sqlite: SqliteService): FakeDevice {
+  return {
+    appState: createFakeAppState(),
+    location: createFakeLocation(),
+    sqlite: createFaultySqlite(sqlite),
+    system: createFakeSystem(),
+  };
+}
