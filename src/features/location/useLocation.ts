@@ -1,0 +1,63 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { isFixFresh } from './fixRules';
+import { getGpsStatus, type GpsStatus } from './gpsStatus';
+import { useLocationTracker } from './locationTracker';
+import { useClock } from '../../lib/clock';
+import type { Position } from '../../lib/geo';
+import { SECOND_MS } from '../../lib/time';
+import type { LocationFix } from '../../services/location';
+
+const ACCESS_POLL_INTERVAL_MS = 5 * SECOND_MS;
+/** A coarser fix comes from cell towers or an approximate permission. */
+const MAX_RECORD_ACCURACY_M = 100;
+
+/** Keeps the GPS on while the calling screen is focused. */
+export function useLocationUpdates(): void {
+  const tracker = useLocationTracker();
+  useFocusEffect(
+    useCallback(() => {
+      const removeConsumer = tracker.addConsumer();
+      // Android's quick settings switch location services without an app state change.
+      const intervalId = setInterval(() => {
+        const { access, latestFix } = tracker.getState();
+        if (getGpsStatus(access, latestFix, Date.now()) !== 'ready') void tracker.refreshAccess();
+      }, ACCESS_POLL_INTERVAL_MS);
+      return () => {
+        clearInterval(intervalId);
+        removeConsumer();
+      };
+    }, [tracker]),
+  );
+}
+
+/** Returns the latest fix until it is 30 s old. Re-renders on every fix. */
+export function useFreshFix(): LocationFix | null {
+  const fix = useStore(useLocationTracker(), (state) => state.latestFix);
+  return useClock((nowMs) => fix !== null && isFixFresh(fix, nowMs)) ? fix : null;
+}
+
+/** Re-renders only when the status changes, whether a fix or the clock changes it. */
+export function useGpsStatus(): GpsStatus {
+  const tracker = useLocationTracker();
+
+  function getCurrentStatus(): GpsStatus {
+    const { access, latestFix } = tracker.getState();
+    return getGpsStatus(access, latestFix, Date.now());
+  }
+
+  useStore(tracker, getCurrentStatus);
+  return useClock(getCurrentStatus);
+}
+
+/** Returns a function that reads the position to attach to a new record. Never re-renders. */
+export function useGetCurrentPosition(): () => Position | null {
+  const tracker = useLocationTracker();
+  return () => {
+    const fix = tracker.getState().latestFix;
+    if (!fix || !isFixFresh(fix, Date.now()) || fix.accuracyM > MAX_RECORD_ACCURACY_M) return null;
+    return { lat: fix.lat, lon: fix.lon };
+  };
+}

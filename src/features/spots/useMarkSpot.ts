@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { SpotCategory } from './spotCategories';
+import { saveSpot, type Spot } from './spotRepository';
+import { SPOTS_KEY, useDeleteSpot } from './useSpots';
+import { useDatabase } from '../../db/database';
+import { formatDate, formatTime } from '../../i18n/formatTime';
+import { t } from '../../i18n/translate';
+import type { Position } from '../../lib/geo';
+import { useServices } from '../../services/services';
+import { useConfirm } from '../../ui/ConfirmDialog';
+import { useToast } from '../../ui/Toast';
+import { useSingleTap } from '../../ui/useSingleTap';
+import { useGetCurrentPosition } from '../location/useLocation';
+import { useTripRecorder } from '../trips/recording/tripRecorder';
+
+/** What the spot form edits. A new spot has no position when there is no fix. */
+export interface SpotDraft extends Omit<Spot, 'lat' | 'lon'> {
+  position: Position | null;
+  isNew: boolean;
+}
+
+export function toSpotDraft({ lat, lon, ...fields }: Spot): SpotDraft {
+  return { ...fields, position: { lat, lon }, isNew: false };
+}
+
+/** Returns a function that drafts a spot, named for the time and linked to the unfinished trip. */
+export function useCreateSpotDraft(): (
+  position: Position | null,
+  category?: SpotCategory,
+) => SpotDraft {
+  const { system } = useServices();
+  const recorder = useTripRecorder();
+  return (position, category = 'spot') => {
+    const { trip } = recorder.getState();
+    const createdAtMs = Date.now();
+    return {
+      id: system.createUuid(),
+      tripId: trip?.id ?? null,
+      category,
+      name: t('spots.defaultName', {
+        category: t(category === 'other' ? 'spots.waypoint' : `spots.categories.${category}`),
+        date: formatDate(createdAtMs, 'monthAndDay'),
+        time: formatTime(createdAtMs).text,
+      }),
+      notes: '',
+      position,
+      createdAtMs,
+      isDemo: trip?.isDemo ?? false,
+      isNew: true,
+    };
+  };
+}
+
+/** Returns a function that saves a spot in one tap, by default at the current position. */
+export function useMarkSpot(
+  openForm: (draft: SpotDraft) => void,
+): (category?: SpotCategory, position?: Position | null) => void {
+  const database = useDatabase();
+  const getCurrentPosition = useGetCurrentPosition();
+  const createSpotDraft = useCreateSpotDraft();
+  const deleteSpot = useDeleteSpot();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { mutate } = useMutation({
+    mutationFn: (spot: Spot) => database.write((session) => saveSpot(session, spot)),
+    meta: { failureTitle: t('spots.saveFailed'), invalidates: [SPOTS_KEY] },
+    onSuccess: (_result, spot) =>
+      showToast(t(spot.isDemo ? 'spots.markedDemo' : 'spots.marked'), [
+        { label: t('common.edit'), onPress: () => openForm(toSpotDraft(spot)) },
+        { label: t('common.undo'), onPress: () => deleteSpot(spot.id) },
+      ]),
+  });
+
+  return useSingleTap((category?: SpotCategory, position?: Position | null) => {
+    const draft = createSpotDraft(position ?? getCurrentPosition(), category);
+    if (draft.position) {
+      mutate({ ...draft, ...draft.position });
+      return;
+    }
+    confirm({
+      title: t('spots.noFix.title'),
+      message: t('spots.noFix.message'),
+      action: { label: t('spots.noFix.action'), onPress: () => openForm(draft) },
+    });
+  });
+}

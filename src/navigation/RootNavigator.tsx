@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { TabNavigator } from './TabNavigator';
+import { useSetting } from '../features/settings/settingsStore';
+import { SettingsScreen } from '../screens/boat/SettingsScreen';
+import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
+import { SpotFormScreen } from '../screens/logbook/SpotFormScreen';
+import { TripDetailScreen } from '../screens/logbook/TripDetailScreen';
+import { TripFormScreen } from '../screens/logbook/TripFormScreen';
+import type { StackParamList } from '../screens/routes';
+import { useColors } from '../theme/theme';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+// Forms are pushed and not presented, because a native modal would cover dialogs and toasts.
+const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
+
+export function RootNavigator(): ReactElement {
+  const hasCompletedFirstRun = useSetting('hasCompletedFirstRun');
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasCompletedFirstRun ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+            <Stack.Group screenOptions={FORM_OPTIONS}>
+              <Stack.Screen name="SpotForm" component={SpotFormScreen} />
+              <Stack.Screen name="TripForm" component={TripFormScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

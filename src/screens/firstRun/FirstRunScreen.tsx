@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FirstRunHero } from './FirstRunHero';
+import { ErrorBanner } from '../../features/errors/ErrorBanner';
+import { useLocationTracker } from '../../features/location/locationTracker';
+import { LengthUnitField } from '../../features/settings/LengthUnitField';
+import { useSetting, useSettingsStore } from '../../features/settings/settingsStore';
+import { t } from '../../i18n/translate';
+import { DISTANCE_UNITS, SPEED_UNIT_BY_DISTANCE_UNIT } from '../../lib/units';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { SegmentedField } from '../../ui/Field';
+import { IconTile } from '../../ui/Icon';
+import { Column } from '../../ui/Layout';
+import { ListRow } from '../../ui/ListRow';
+import { Caption } from '../../ui/Text';
+
+export function FirstRunScreen(): ReactElement {
+  const { updateSettings } = useSettingsStore();
+  const { requestPermission } = useLocationTracker();
+  const selectedDistanceUnit = useSetting('distanceUnit');
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+
+  async function startEmpty(): Promise<void> {
+    await requestPermission();
+    await updateSettings({ hasCompletedFirstRun: true });
+  }
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+      {isFocused && <StatusBar style="light" />}
+      <FirstRunHero />
+      <Column
+        gap="md"
+        style={[
+          styles.grow,
+          styles.content,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      >
+        <SegmentedField
+          label={t('firstRun.distanceAndSpeed')}
+          options={DISTANCE_UNITS}
+          getOptionLabel={(unit) => t(`firstRun.unitPairs.${unit}`)}
+          value={selectedDistanceUnit}
+          onChange={(distanceUnit) =>
+            void updateSettings({
+              distanceUnit,
+              speedUnit: SPEED_UNIT_BY_DISTANCE_UNIT[distanceUnit],
+            })
+          }
+        />
+        <LengthUnitField />
+        <ListCard>
+          <ListRow
+            leading={<IconTile name="crosshairs-gps" />}
+            title={t('firstRun.locationTitle')}
+            subtitle={t('firstRun.locationMessage')}
+          />
+        </ListCard>
+        <Column gap="sm" justify="flex-end" style={styles.grow}>
+          <ErrorBanner />
+          <Button isLarge label={t('firstRun.startEmpty')} onPress={() => void startEmpty()} />
+          <Caption align="center">{t('common.notForNavigation')}</Caption>
+        </Column>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

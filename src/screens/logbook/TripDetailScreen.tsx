@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { createSpotMarker } from '../../features/spots/spotMarkers';
+import type { Spot } from '../../features/spots/spotRepository';
+import { SpotRow } from '../../features/spots/SpotRow';
+import { toSpotDraft } from '../../features/spots/useMarkSpot';
+import { useTripSpots } from '../../features/spots/useSpots';
+import { RouteMap } from '../../features/trips/RouteMap';
+import { TripNotes } from '../../features/trips/TripNotes';
+import { TripStatistics } from '../../features/trips/TripStatistics';
+import { useTrip } from '../../features/trips/useTrips';
+import { formatTimeSpan } from '../../i18n/formatTime';
+import { t } from '../../i18n/translate';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { Column } from '../../ui/Layout';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Caption, Text } from '../../ui/Text';
+import { useConfirmDeleteTrip } from '../../workflows/deleteTrip';
+import { DetailScreen, PendingRecordScreen } from '../layout/DetailScreen';
+import type { StackScreenProps } from '../routes';
+
+export function TripDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'TripDetail'>): ReactElement {
+  const { tripId } = route.params;
+  const trip = useTrip(tripId);
+  const spots = useTripSpots(tripId);
+  const confirmDeleteTrip = useConfirmDeleteTrip(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  if (!trip || !spots)
+    return <PendingRecordScreen title={t('trips.title')} isMissing={trip === null} />;
+  const { name, startedAtMs, endedAtMs } = trip;
+
+  function editSpot(spot: Spot): void {
+    navigation.navigate('SpotForm', { draft: toSpotDraft(spot) });
+  }
+
+  return (
+    <DetailScreen
+      cover={
+        <RouteMap
+          route={trip.route}
+          markers={spots.map((spot) => createSpotMarker(spot, () => editSpot(spot)))}
+        />
+      }
+      actions={
+        <IconButton
+          variant="floating"
+          icon="pencil-outline"
+          label={t('trips.edit')}
+          onPress={() => navigation.navigate('TripForm', { tripId, name, startedAtMs })}
+        />
+      }
+    >
+      <Column>
+        <Text role="heading" variant="heading">
+          {name}
+        </Text>
+        <Caption>{formatTimeSpan(startedAtMs, endedAtMs ?? startedAtMs)}</Caption>
+      </Column>
+      <TripStatistics trip={trip} />
+      <TripNotes key={tripId} trip={trip} />
+      <SectionHeader isProminent title={t('spots.waypoints')} />
+      {spots.length === 0 ? (
+        <Caption>{t('spots.noneOnTrip')}</Caption>
+      ) : (
+        <ListCard>
+          {spots.map((spot) => (
+            <SpotRow key={spot.id} spot={spot} onPress={() => editSpot(spot)} />
+          ))}
+        </ListCard>
+      )}
+      <Button
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('trips.delete')}
+        onPress={() => confirmDeleteTrip(trip)}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HeadingInstrument, SpeedInstrument } from '../../features/location/MotionInstruments';
+import { useFreshFix } from '../../features/location/useLocation';
+import { MapPanel } from '../../features/map/MapPanel';
+import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
+import { TripControls } from '../../features/trips/TripControls';
+import { TripDistanceInstrument, TripTimerInstrument } from '../../features/trips/TripInstruments';
+import { useStartTrip } from '../../features/trips/useTrips';
+import { t } from '../../i18n/translate';
+import { formatPosition } from '../../lib/coordinates';
+import { useColors } from '../../theme/theme';
+import { Button } from '../../ui/Button';
+import { Column, Row, useIsCompactLayout } from '../../ui/Layout';
+import { Caption, Text } from '../../ui/Text';
+import { useKeepAwake } from '../../ui/useKeepAwake';
+import { useStackNavigation } from '../routes';
+
+function PositionReadout(): ReactElement {
+  const fix = useFreshFix();
+  return (
+    <Column>
+      <Caption variant="overline">{t('forms.position')}</Caption>
+      <Text variant="captionStrong" style={styles.position}>
+        {fix ? formatPosition(fix).replace(', ', '\n') : t('location.noPosition')}
+      </Text>
+    </Column>
+  );
+}
+
+export function InstrumentPanel({ onMarkSpot }: { onMarkSpot: () => void }): ReactElement {
+  const navigation = useStackNavigation();
+  const status = useActiveTrip((trip) => trip.status);
+  const startTrip = useStartTrip();
+  const isCompact = useIsCompactLayout();
+  useKeepAwake(useIsFocused() && status === 'active');
+  const hasTrip = status !== null;
+
+  return (
+    <MapPanel>
+      <Row gap={isCompact ? 'sm' : 'md'}>
+        <View
+          style={[
+            styles.speed,
+            isCompact && styles.compactSpeed,
+            { borderColor: useColors().outline },
+          ]}
+        >
+          <SpeedInstrument size={isCompact ? 'figureLarge' : 'figureHero'} hasUnitInLabel />
+        </View>
+        <Column fill gap="xs">
+          <Row gap="sm">
+            <HeadingInstrument fill />
+            {hasTrip && <TripDistanceInstrument fill />}
+          </Row>
+          {hasTrip ? <TripTimerInstrument /> : <PositionReadout />}
+        </Column>
+      </Row>
+      <Column gap="sm">
+        <Row gap="sm" align="stretch">
+          {!hasTrip && (
+            <Button fill isLarge icon="play" label={t('trips.start')} onPress={startTrip} />
+          )}
+          <Button
+            fill
+            isLarge
+            variant="tonal"
+            icon="map-marker-plus"
+            label={t('spots.mark')}
+            onPress={onMarkSpot}
+          />
+        </Row>
+        {hasTrip && (
+          <TripControls onEnded={(tripId) => navigation.navigate('TripDetail', { tripId })} />
+        )}
+      </Column>
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  speed: { width: 140, alignSelf: 'stretch', justifyContent: 'center', borderRightWidth: 1 },
+  compactSpeed: { width: 104 },
+  position: { minHeight: 36, fontVariant: ['tabular-nums'] },
+});

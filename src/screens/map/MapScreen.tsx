@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ErrorBanner } from '../../features/errors/ErrorBanner';
+import { GpsChip } from '../../features/location/GpsChip';
+import { LocationAccessBanner } from '../../features/location/LocationAccessBanner';
+import { useGetCurrentPosition, useLocationUpdates } from '../../features/location/useLocation';
+import { MapButton } from '../../features/map/MapButton';
+import { CategorySheet } from '../../features/spots/CategorySheet';
+import { SpotSheet } from '../../features/spots/SpotSheet';
+import { toSpotDraft, useMarkSpot } from '../../features/spots/useMarkSpot';
+import { TripStatusChip } from '../../features/trips/TripInstruments';
+import { t } from '../../i18n/translate';
+import type { Position } from '../../lib/geo';
+import { spacing } from '../../theme/tokens';
+import { Column, Row } from '../../ui/Layout';
+import type { TabScreenProps } from '../routes';
+import { InstrumentPanel } from './InstrumentPanel';
+import { UnderwayMap } from './UnderwayMap';
+
+export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
+  useLocationUpdates();
+  const insets = useSafeAreaInsets();
+  const getCurrentPosition = useGetCurrentPosition();
+  const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
+  // The position is taken when the picker opens, because the boat moves on while the user chooses.
+  const [newWaypoint, setNewWaypoint] = useState<{ position: Position | null } | null>(null);
+  const selectedSpot = route.params?.spot;
+
+  return (
+    <Column fill>
+      <UnderwayMap
+        selectedSpot={selectedSpot}
+        onSelectSpot={(spot) => navigation.setParams({ spot })}
+        onLongPress={(position) => setNewWaypoint({ position })}
+      >
+        <MapButton
+          icon="flag-plus"
+          label={t('spots.addWaypoint')}
+          caption={t('spots.waypoint')}
+          onPress={() => setNewWaypoint({ position: getCurrentPosition() })}
+        />
+      </UnderwayMap>
+      <InstrumentPanel onMarkSpot={markSpot} />
+
+      <Column gap="sm" style={[styles.status, { top: insets.top + spacing.sm }]}>
+        <Row gap="sm" wrap style={styles.chips}>
+          <TripStatusChip />
+          <GpsChip showsAccuracy />
+        </Row>
+        <ErrorBanner />
+        <LocationAccessBanner />
+      </Column>
+
+      {newWaypoint && (
+        <CategorySheet
+          position={newWaypoint.position}
+          onSelect={(category) => {
+            setNewWaypoint(null);
+            markSpot(category, newWaypoint.position);
+          }}
+          onClose={() => setNewWaypoint(null)}
+        />
+      )}
+      {selectedSpot && (
+        <SpotSheet
+          spotId={selectedSpot.id}
+          onEdit={(spot) => {
+            navigation.setParams({ spot: undefined });
+            navigation.navigate('SpotForm', { draft: toSpotDraft(spot) });
+          }}
+          onClose={() => navigation.setParams({ spot: undefined })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  chips: { pointerEvents: 'box-none' },
+});

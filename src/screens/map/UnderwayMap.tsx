@@ -1,0 +1,73 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useLocationTracker } from '../../features/location/locationTracker';
+import { useFreshFix } from '../../features/location/useLocation';
+import { BaseMap } from '../../features/map/BaseMap';
+import { MapButton } from '../../features/map/MapButton';
+import { createBoatMarker, createStartMarker } from '../../features/map/markers';
+import { useFollowCamera } from '../../features/map/useFollowCamera';
+import { useSpotMarkers } from '../../features/spots/spotMarkers';
+import type { SpotPin } from '../../features/spots/spotRepository';
+import { useBreadcrumb } from '../../features/trips/routeOverlays';
+import { t } from '../../i18n/translate';
+import { type Position, toPosition } from '../../lib/geo';
+import { radius, spacing } from '../../theme/tokens';
+import { Column } from '../../ui/Layout';
+
+interface UnderwayMapProps extends PropsWithChildren {
+  selectedSpot: SpotPin | undefined;
+  onSelectSpot: (spot: SpotPin) => void;
+  onLongPress: (position: Position) => void;
+}
+
+/** The map with the boat, its breadcrumb and the saved spots. `children` are more map buttons. */
+export function UnderwayMap({
+  selectedSpot,
+  onSelectSpot,
+  onLongPress,
+  children,
+}: UnderwayMapProps): ReactElement {
+  const freshFix = useFreshFix();
+  const latestFix = useStore(useLocationTracker(), (state) => state.latestFix);
+  const follow = useFollowCamera(latestFix);
+  const { overlays, start } = useBreadcrumb();
+  const spotMarkers = useSpotMarkers(follow.viewport, onSelectSpot, follow.stopFollowing);
+
+  const showPosition = useEffectEvent(follow.showPosition);
+  useEffect(() => {
+    if (selectedSpot) showPosition(selectedSpot);
+  }, [selectedSpot]);
+
+  return (
+    <Column fill>
+      <BaseMap
+        overlays={overlays}
+        markers={[
+          ...(start ? [createStartMarker(toPosition(start))] : []),
+          ...spotMarkers,
+          ...(freshFix ? [createBoatMarker(freshFix)] : []),
+        ]}
+        camera={follow.camera}
+        onViewportChange={follow.setViewport}
+        onGesture={() => follow.stopFollowing()}
+        onLongPress={onLongPress}
+      />
+      <Column gap="sm" style={styles.buttons}>
+        <MapButton
+          icon={follow.isFollowing ? 'crosshairs-gps' : 'crosshairs'}
+          color={follow.isFollowing ? 'primary' : 'onSurface'}
+          label={t('map.centerOnBoat')}
+          caption={t('map.center')}
+          onPress={follow.startFollowing}
+        />
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', right: spacing.md, bottom: radius.sheet + spacing.xxl },
+});

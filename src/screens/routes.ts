@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+  useNavigation,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { SpotPin } from '../features/spots/spotRepository';
+import type { SpotDraft } from '../features/spots/useMarkSpot';
+
+export type TabParamList = {
+  Today: undefined;
+  Map: { spot?: SpotPin } | undefined;
+  Tides: undefined;
+  Logbook: undefined;
+  Boat: undefined;
+};
+
+export type StackParamList = {
+  FirstRun: undefined;
+  Tabs: NavigatorScreenParams<TabParamList>;
+  Settings: undefined;
+  SpotForm: { draft: SpotDraft };
+  TripDetail: { tripId: string };
+  TripForm: { tripId: string; name: string; startedAtMs: number };
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackParamList> {
+  return useNavigation<NativeStackNavigationProp<StackParamList>>();
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { GpsChip } from '../../features/location/GpsChip';
+import { LocationAccessBanner } from '../../features/location/LocationAccessBanner';
+import { useLocationUpdates } from '../../features/location/useLocation';
+import { useMarkSpot } from '../../features/spots/useMarkSpot';
+import { InterruptedTripCard } from '../../features/trips/InterruptedTripCard';
+import { LiveTripCard } from '../../features/trips/LiveTripCard';
+import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
+import { useStartTrip } from '../../features/trips/useTrips';
+import { formatDate } from '../../i18n/formatTime';
+import { t } from '../../i18n/translate';
+import { useClock } from '../../lib/clock';
+import { ActionTile } from '../../ui/ActionTile';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Layout';
+import { ScreenScroll, TabScreen } from '../layout/Screen';
+import type { TabScreenProps } from '../routes';
+
+export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
+  useLocationUpdates();
+  const date = useClock((nowMs) => formatDate(nowMs, 'long'));
+  const hasTrip = useActiveTrip((trip) => trip.id) !== null;
+  const startTrip = useStartTrip(() => navigation.navigate('Map'));
+  const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
+
+  return (
+    <TabScreen title={t('tabs.Today')} overline={date}>
+      <ScreenScroll>
+        <Row gap="sm" wrap>
+          <GpsChip />
+        </Row>
+        <LocationAccessBanner />
+        <InterruptedTripCard onEnded={(tripId) => navigation.navigate('TripDetail', { tripId })} />
+        {hasTrip && <LiveTripCard onPress={() => navigation.navigate('Map')} />}
+        <Button
+          isLarge
+          icon="play"
+          label={t('trips.start')}
+          isDisabled={hasTrip}
+          onPress={startTrip}
+        />
+        <Row gap="md" align="stretch">
+          <ActionTile icon="map-marker-plus" label={t('spots.mark')} onPress={markSpot} />
+          <ActionTile
+            icon="map-outline"
+            label={t('today.openMap')}
+            onPress={() => navigation.navigate('Map')}
+          />
+        </Row>
+      </ScreenScroll>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { startRuntime } from './startRuntime';
+import { createDatabase } from '../db/database';
+import { createQueryClient } from '../features/errors/createQueryClient';
+import { createFailureStore } from '../features/errors/failureStore';
+import { createLocationTracker } from '../features/location/locationTracker';
+import { createSettingsStore } from '../features/settings/settingsStore';
+import { createTripRecorder } from '../features/trips/recording/tripRecorder';
+import type { Services } from '../services/services';
+import { handleFixes } from '../workflows/handleFixes';
+import type { Runtime } from '../workflows/runtime';
+
+export function createRuntime(services: Services): Runtime {
+  const database = createDatabase(services.sqlite);
+  const failures = createFailureStore();
+  let startup: Promise<void> | null = null;
+
+  const runtime: Runtime = {
+    services,
+    database,
+    failures,
+    queryClient: createQueryClient(failures),
+    settings: createSettingsStore(services.keyValue, failures),
+    locationTracker: createLocationTracker(services, failures, (fixes) =>
+      handleFixes(runtime, fixes),
+    ),
+    tripRecorder: createTripRecorder(database, failures, services.system.createUuid),
+    ensureStarted() {
+      startup ??= startRuntime(runtime).catch((error: unknown) => {
+        startup = null;
+        throw error;
+      });
+      return startup;
+    },
+  };
+  return runtime;
+}

@@ -1,0 +1,13 @@
+import type { Runtime } from './runtime';
+import { runWithBanner } from '../features/errors/failureStore';
+import { t } from '../i18n/translate';
+import type { LocationFix } from '../services/location';
+
+/** The one path for fixes from the watcher and from the background task. It needs no React. */
+export function handleFixes(runtime: Runtime, batch: LocationFix[]): Promise<void> {
+  return runWithBanner(runtime.failures, t('errors.startupTitle'), async () => {
+    await runtime.ensureStarted();
+    const fixes = runtime.locationTracker.acceptFixes(batch);
+    await runtime.tripRecorder.recordFixes(fixes);
+  });
+}

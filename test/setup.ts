@@ -1,0 +1,11 @@
+import { configure } from '@testing-library/react-native';
+
+import { NOW_MS } from './factories/fixes';
+
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
+
+configure({ asyncUtilTimeout: 5000 });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+});
