@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appState } from './appState';
 import { location } from './location';
 import { NativeMapView } from './NativeMapView';
+import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
 import { sqlite } from './sqlite';
 import { createSystemService } from './system';
 import { configureTileProvider } from './tileProvider';
@@ -17,6 +19,8 @@ export function createPhoneServices(): Services {
       MapView: NativeMapView,
       tileProvider: configureTileProvider(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     },
+    network: createNetworkService(),
+    notifications: createNotificationService(),
     sqlite,
     system: createSystemService(),
   };

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { SECOND_MS } from './time';
+import { MINUTE_MS, SECOND_MS } from './time';
 
 const listeners = new Set<() => void>();
 let intervalId: ReturnType<typeof setInterval> | undefined;
@@ -21,4 +21,8 @@ export function useClock<Value extends string | number | boolean>(
   selectValue: (nowMs: number) => Value,
 ): Value {
   return useSyncExternalStore(subscribeToClock, () => selectValue(Date.now()));
+}
+
+export function useCurrentMinuteMs(): number {
+  return useClock((nowMs) => Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
 }

@@ -1,11 +1,20 @@
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Includes `startMs` and excludes `endMs`. */
 export interface TimeRange {
   startMs: number;
   endMs: number;
+}
+
+export function isInRange(timeMs: number, { startMs, endMs }: TimeRange): boolean {
+  return timeMs >= startMs && timeMs < endMs;
+}
+
+export function widenRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
+  return { startMs: startMs - marginMs, endMs: endMs + marginMs };
 }
 
 /** Returns the calendar month that contains `timeMs`, in the phone's time zone. */

@@ -1,5 +1,7 @@
 import type { LocationService } from './location';
 import type { MapService } from './map';
+import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { KeyValueService, SqliteService } from './storage';
 import type { AppStateService, SystemService } from './system';
 import { createRequiredContext } from '../lib/requiredContext';
@@ -10,6 +12,8 @@ export interface Services {
   keyValue: KeyValueService;
   location: LocationService;
   map: MapService;
+  network: NetworkService;
+  notifications: NotificationService;
   sqlite: SqliteService;
   system: SystemService;
 }

@@ -1,3 +1,43 @@
+CREATE TABLE `favourite_stations` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`added_at_ms` integer NOT NULL,
+	`is_demo` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tide_caches` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`fetched_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tide_predictions` (
+	`station_id` text NOT NULL,
+	`time_ms` integer NOT NULL,
+	`height_m` real NOT NULL,
+	`kind` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `tide_caches`(`station_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `tide_predictions_by_station` ON `tide_predictions` (`station_id`,`time_ms`);--> statement-breakpoint
+CREATE TABLE `tide_reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`event_type` text NOT NULL,
+	`lead_min` integer NOT NULL,
+	`is_enabled` integer NOT NULL,
+	`notification_ids` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `favourite_stations`(`station_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `tide_stations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`state` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`time_zone` text NOT NULL,
+	`is_subordinate` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `track_points` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`trip_id` text NOT NULL,
