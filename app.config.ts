@@ -31,8 +31,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: BRAND_COLOR,
     },
-    // expo-task-manager delivers fixes through persisted jobs, which require this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager delivers fixes through persisted jobs, which require this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it Android delays scheduled notifications by up to an hour.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -63,6 +67,10 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/icons/notification.png',
       },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/icons/notification.png', color: palettes.light.primary },
     ],
     [
       'expo-splash-screen',

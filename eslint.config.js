@@ -8,11 +8,11 @@ const LAYERS = [
   ['navigation'],
   ['screens'],
   ['workflows'],
-  ['features/spots'],
+  ['features/spots', 'features/tides'],
   ['features/trips'],
   ['features/map'],
   ['features/location'],
-  ['features/forms'],
+  ['features/device', 'features/forms'],
   ['features/settings'],
   ['features/errors'],
   ['adapters', 'ui', 'db', 'services', 'theme', 'i18n'],
@@ -50,7 +50,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'import/order': [
@@ -69,13 +69,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.ts', '{src,dev,scripts,bench,test/fakes}/**/*.{ts,tsx}'],
+    files: ['*.ts', '{src,dev,scripts,bench,test/fakes}/**/*.{ts,tsx,mts}'],
     ignores: ['**/*.test.*'],
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/assets/'] }],
       // An async function without await is the plain way to implement an asynchronous interface.
       '@typescript-eslint/require-await': 'off',
     },

@@ -14,6 +14,9 @@ export function createPreviewServices({
   return {
     ...device,
     keyValue,
-    map: { MapView: BrowserMapView, tileProvider: registerCoastlineTiles(() => true) },
+    map: {
+      MapView: BrowserMapView,
+      tileProvider: registerCoastlineTiles(() => device.network.isConnected),
+    },
   };
 }

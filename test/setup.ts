@@ -1,9 +1,11 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { NOW_MS } from './factories/fixes';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
 
+notifyManager.setScheduler(queueMicrotask);
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(() => {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { CONDITION_LABELS, type Conditions } from '../simulator/conditions';
 import { type Boat, DOCKED_BOAT } from '../simulator/simulatedBoat';
 import type { Simulator } from '../simulator/simulator';
+import { NotificationLists } from './NotificationLists';
 
 const BOAT_MODES: { mode: Boat['mode']; label: string }[] = [
   { mode: 'underway', label: 'Play route' },
@@ -59,6 +60,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactEl
           </label>
         ))}
       </div>
+      <NotificationLists service={simulator.services.notifications} />
     </aside>
   );
 }

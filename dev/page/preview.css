@@ -87,3 +87,13 @@
   background: #e0f0fa;
   color: #006aa3;
 }
+
+.panel .notification {
+  width: 100%;
+  margin-bottom: 6px;
+  text-align: left;
+}
+.panel .notification p {
+  margin-bottom: 0;
+  font-family: Inter_400Regular, sans-serif;
+}

@@ -5,6 +5,8 @@ export const DEFAULT_CONDITIONS = {
   areLocationServicesOn: true,
   isLocationGranted: true,
   isLocationPrecise: true,
+  areNotificationsGranted: true,
+  isAirplaneModeOn: false,
   areWritesFailing: false,
 };
 
@@ -16,20 +18,22 @@ export const CONDITION_LABELS: Record<keyof Conditions, string> = {
   areLocationServicesOn: 'Location services',
   isLocationGranted: 'Location permission',
   isLocationPrecise: 'Precise location',
+  areNotificationsGranted: 'Notifications',
+  isAirplaneModeOn: 'Airplane mode',
   areWritesFailing: 'Failing writes',
 };
 
-export const PERMISSION_CONDITIONS = { location: 'isLocationGranted' } satisfies Record<
-  string,
-  keyof Conditions
->;
+export const PERMISSION_CONDITIONS = {
+  location: 'isLocationGranted',
+  notifications: 'areNotificationsGranted',
+} satisfies Record<string, keyof Conditions>;
 
 function toStatus(isGranted: boolean): 'granted' | 'denied' {
   return isGranted ? 'granted' : 'denied';
 }
 
-function serializePermissions({ location }: PreviewServices): string {
-  return JSON.stringify([location.access]);
+function serializePermissions({ location, notifications }: PreviewServices): string {
+  return JSON.stringify([location.access, notifications.isGranted]);
 }
 
 export function applyConditions(services: PreviewServices, conditions: Conditions): void {
@@ -39,6 +43,8 @@ export function applyConditions(services: PreviewServices, conditions: Condition
     isPrecise: conditions.isLocationPrecise,
     areServicesEnabled: conditions.areLocationServicesOn,
   };
+  services.notifications.isGranted = conditions.areNotificationsGranted;
+  services.network.isConnected = !conditions.isAirplaneModeOn;
   services.sqlite.setWriteFailure(conditions.areWritesFailing);
   // On a phone, the user changes a permission in Settings and then returns to the app.
   if (serializePermissions(services) !== previousPermissions) services.appState.setForeground(true);

@@ -15,7 +15,10 @@ export async function captureScreen(page, name) {
   await page.waitForTimeout(900);
   await page
     .getByRole('main')
-    .screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+    .screenshot({
+      path: `screenshots/${test.info().project.name}/${name}.png`,
+      style: '.wide .phone { border-radius: 0 }',
+    });
 }
 
 export async function scrollToEnd(page) {

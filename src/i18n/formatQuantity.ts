@@ -48,6 +48,10 @@ export function formatLength(lengthM: number | null, unit: LengthUnit): Quantity
   return formatSiValue(lengthM, unit, 0);
 }
 
+export function formatTideHeight(heightM: number | null, unit: LengthUnit): Quantity {
+  return formatSiValue(heightM, unit, unit === 'ft' ? 1 : 2);
+}
+
 /** Formats the distance to an object: in `lengthUnit` when it is close, else in `distanceUnit`. */
 export function formatRange(
   distanceM: number,

@@ -2,7 +2,8 @@ import { getCalendars } from 'expo-localization';
 
 import { createQuantity, type Quantity } from './formatQuantity';
 import { t } from './translate';
-import { MINUTE_MS } from '../lib/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time';
+import { getUtcOffsetMs, toWallClock } from '../lib/timeZone';
 
 const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock === true;
 
@@ -15,6 +16,8 @@ const DATE_STYLES = {
   shortWithYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
   /** Jun 12 */
   monthAndDay: { month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
+  day: { day: 'numeric' },
   /** June 2027 */
   monthAndYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -23,29 +26,53 @@ type DateStyle = keyof typeof DATE_STYLES;
 // Formatters are slow to construct. They use UTC so that a change of time zone cannot outdate them.
 const dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
-function toWallClock(timeMs: number): Date {
-  return new Date(timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS);
-}
+const zoneNameFormatters: Record<string, Intl.DateTimeFormat> = {};
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export function formatDate(timeMs: number, style: DateStyle): string {
+export function formatDate(timeMs: number, style: DateStyle, timeZone?: string): string {
   dateFormatters[style] ??= new Intl.DateTimeFormat('en-US', {
     ...DATE_STYLES[style],
     timeZone: 'UTC',
   });
-  return dateFormatters[style].format(toWallClock(timeMs));
+  return dateFormatters[style].format(toWallClock(timeMs, timeZone));
 }
 
 /** Follows the phone's 12- or 24-hour setting. The unit is AM, PM or empty. */
-export function formatTime(timeMs: number): Quantity {
-  const wallClock = toWallClock(timeMs);
+export function formatTime(timeMs: number, timeZone?: string): Quantity {
+  const wallClock = toWallClock(timeMs, timeZone);
   const hour = wallClock.getUTCHours();
   const minutes = padTwoDigits(wallClock.getUTCMinutes());
   if (USES_24_HOUR_CLOCK) return createQuantity(`${padTwoDigits(hour)}:${minutes}`, '');
   return createQuantity(`${hour % 12 || 12}:${minutes}`, t(hour < 12 ? 'time.am' : 'time.pm'));
+}
+
+/** Labels an hour from 0 to 24 on an axis. Only multiples of 6 carry AM or PM. */
+export function formatHour(hour: number): string {
+  if (USES_24_HOUR_CLOCK) return padTwoDigits(hour);
+  if (hour === 12) return t('time.noon');
+  const period = t(hour % 24 < 12 ? 'time.am' : 'time.pm');
+  return hour % 6 === 0 ? `${hour % 12 || 12} ${period}` : String(hour % 12);
+}
+
+/** Returns a name such as "PDT", or null when the zone's clock agrees with the phone's. */
+export function formatZoneName(timeMs: number, timeZone: string): string | null {
+  if (getUtcOffsetMs(timeMs, timeZone) === getUtcOffsetMs(timeMs)) return null;
+  zoneNameFormatters[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour: 'numeric',
+    timeZoneName: 'short',
+  });
+  return zoneNameFormatters[timeZone].format(timeMs).split(/\s/).at(-1) ?? timeZone;
+}
+
+export function formatAge(ageMs: number): string {
+  if (ageMs < MINUTE_MS) return t('time.justNow');
+  if (ageMs < HOUR_MS) return t('time.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return t('time.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
+  return t('time.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
 }
 
 /** Sat, Jun 12 · 8:53 AM */

@@ -20,3 +20,8 @@ const i18n = new I18n({ en });
 export function t(key: MessageKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);
 }
+
+/** Joins the details that are present with a middle dot. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -10,6 +10,9 @@ import { SpotFormScreen } from '../screens/logbook/SpotFormScreen';
 import { TripDetailScreen } from '../screens/logbook/TripDetailScreen';
 import { TripFormScreen } from '../screens/logbook/TripFormScreen';
 import type { StackParamList } from '../screens/routes';
+import { StationScreen } from '../screens/tides/StationScreen';
+import { TideReminderFormScreen } from '../screens/tides/TideReminderFormScreen';
+import { TideRemindersScreen } from '../screens/tides/TideRemindersScreen';
 import { useColors } from '../theme/theme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -29,9 +32,12 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Station" component={StationScreen} />
+            <Stack.Screen name="TideReminders" component={TideRemindersScreen} />
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="SpotForm" component={SpotFormScreen} />
+              <Stack.Screen name="TideReminderForm" component={TideReminderFormScreen} />
               <Stack.Screen name="TripForm" component={TripFormScreen} />
             </Stack.Group>
           </>

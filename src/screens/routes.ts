@@ -11,6 +11,7 @@ import type {
 
 import type { SpotPin } from '../features/spots/spotRepository';
 import type { SpotDraft } from '../features/spots/useMarkSpot';
+import type { TideReminder } from '../features/tides/reminders/reminderRepository';
 
 export type TabParamList = {
   Today: undefined;
@@ -25,6 +26,9 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Settings: undefined;
   SpotForm: { draft: SpotDraft };
+  Station: { stationId: string };
+  TideReminders: { stationId: string };
+  TideReminderForm: { reminder: TideReminder; isNew: boolean };
   TripDetail: { tripId: string };
   TripForm: { tripId: string; name: string; startedAtMs: number };
 };

@@ -5,6 +5,7 @@ import { createFailureStore } from '../features/errors/failureStore';
 import { createLocationTracker } from '../features/location/locationTracker';
 import { createSettingsStore } from '../features/settings/settingsStore';
 import { createTripRecorder } from '../features/trips/recording/tripRecorder';
+import { createSerialQueue } from '../lib/serialQueue';
 import type { Services } from '../services/services';
 import { handleFixes } from '../workflows/handleFixes';
 import type { Runtime } from '../workflows/runtime';
@@ -24,6 +25,7 @@ export function createRuntime(services: Services): Runtime {
       handleFixes(runtime, fixes),
     ),
     tripRecorder: createTripRecorder(database, failures, services.system.createUuid),
+    enqueueReconciliation: createSerialQueue(),
     ensureStarted() {
       startup ??= startRuntime(runtime).catch((error: unknown) => {
         startup = null;

@@ -1,8 +1,20 @@
+import { DEVICE_KEY } from '../features/device/useDeviceQuery';
+import { invalidateQueries } from '../features/errors/createQueryClient';
 import { saveBackgroundFailure, showBackgroundFailure } from '../workflows/backgroundFailures';
+import { reconcileReminders } from '../workflows/reconcileReminders';
+import { refreshOutdatedStations } from '../workflows/refreshTides';
 import type { Runtime } from '../workflows/runtime';
 
 function syncLocationTask({ locationTracker, tripRecorder }: Runtime): Promise<void> {
   return locationTracker.setTaskRequired(tripRecorder.getState().trip?.status === 'active');
+}
+
+function catchUpInForeground(runtime: Runtime): void {
+  if (!runtime.services.appState.isForeground()) return;
+  showBackgroundFailure(runtime);
+  invalidateQueries(runtime.queryClient, [DEVICE_KEY]);
+  void reconcileReminders(runtime);
+  void refreshOutdatedStations(runtime);
 }
 
 /** Restores saved state, then connects the stores to each other and to the app's life cycle. */
@@ -18,9 +30,9 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   await locationTracker.refreshAccess();
   tripRecorder.subscribe(() => void syncLocationTask(runtime));
 
-  showBackgroundFailure(runtime);
+  catchUpInForeground(runtime);
   services.appState.addChangeListener(() => {
-    showBackgroundFailure(runtime);
+    catchUpInForeground(runtime);
     void locationTracker.handleAppStateChange();
   });
 }

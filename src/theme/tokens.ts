@@ -11,6 +11,7 @@ export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const MOTION_DURATION_MS = 250;
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.55)';
+export const NIGHT_SHADE_COLOR = 'rgba(0, 0, 0, 0.26)';
 export const FLOATING_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.18)';
 
 // Android ignores fontWeight for a font loaded at run time, so each weight is its own family.

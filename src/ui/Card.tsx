@@ -4,14 +4,9 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 
-export function useCardStyle(): ViewStyle {
+export function useCardStyle(): ViewStyle[] {
   const colors = useColors();
-  return {
-    backgroundColor: colors.surface,
-    borderColor: colors.outline,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  };
+  return [styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }];
 }
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
@@ -48,6 +43,7 @@ export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: radius.card },
   padded: { padding: spacing.lg, gap: spacing.md },
   clipped: { overflow: 'hidden' },
   divider: { height: 1 },

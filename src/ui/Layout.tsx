@@ -40,6 +40,11 @@ export function Row({ align = 'center', style, ...props }: LayoutProps): ReactEl
   return <Column align={align} style={[styles.row, style]} {...props} />;
 }
 
+/** The width of a card between the screen's gutters. */
+export function useContentWidth(): number {
+  return useSafeAreaFrame().width - 2 * spacing.lg;
+}
+
 /** True on a small phone or with large system text, where side-by-side content must shrink. */
 export function useIsCompactLayout(): boolean {
   const { fontScale } = useWindowDimensions();

@@ -9,10 +9,10 @@ export function saveBackgroundFailure({ services, failures, settings }: Runtime)
   void settings.updateSettings({ lastError: { title: failure.title, reason: failure.reason } });
 }
 
-/** Moves the saved failure to the banner once the app is in the foreground. */
-export function showBackgroundFailure({ services, failures, settings }: Runtime): void {
+/** Moves the saved failure to the banner. */
+export function showBackgroundFailure({ failures, settings }: Runtime): void {
   const { lastError } = settings.getState();
-  if (lastError === null || !services.appState.isForeground()) return;
+  if (lastError === null) return;
   if (!failures.getState().failures.some(({ title }) => title === lastError.title)) {
     failures.getState().addFailure({ id: 'lastError', ...lastError });
   }

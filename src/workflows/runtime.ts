@@ -6,6 +6,7 @@ import type { LocationTracker } from '../features/location/locationTracker';
 import type { SettingsStore } from '../features/settings/settingsStore';
 import type { TripRecorder } from '../features/trips/recording/tripRecorder';
 import { createRequiredContext } from '../lib/requiredContext';
+import type { SerialQueue } from '../lib/serialQueue';
 import type { Services } from '../services/services';
 
 /** The app's state outside React. The screens and the location task share one instance. */
@@ -17,6 +18,8 @@ export interface Runtime {
   settings: SettingsStore;
   locationTracker: LocationTracker;
   tripRecorder: TripRecorder;
+  /** Serialises the reconciliation of reminders. */
+  enqueueReconciliation: SerialQueue;
   /** Opens the database and restores saved state, once. After a failure the next call retries. */
   ensureStarted: () => Promise<void>;
 }

@@ -1,5 +1,7 @@
 import { createFakeAppState, type FakeAppState } from './fakeAppState';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
+import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 import { createFaultySqlite, type FaultySqlite } from './faultySqlite';
 import type { SqliteService } from '../../src/services/storage';
@@ -8,6 +10,8 @@ import type { SqliteService } from '../../src/services/storage';
 export interface FakeDevice {
   appState: FakeAppState;
   location: FakeLocation;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
   sqlite: FaultySqlite;
   system: FakeSystem;
 }
@@ -16,6 +20,8 @@ export function createFakeDevice(sqlite: SqliteService): FakeDevice {
   return {
     appState: createFakeAppState(),
     location: createFakeLocation(),
+    network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     sqlite: createFaultySqlite(sqlite),
     system: createFakeSystem(),
   };

@@ -26,7 +26,12 @@ export function getMutationFailureId(failureTitle: string, variables: unknown): 
 }
 
 export function invalidateQueries(queryClient: QueryClient, keys: string[]): void {
-  for (const key of keys) void queryClient.invalidateQueries({ queryKey: [key] });
+  for (const key of keys) {
+    // Invalidation alone would let a first read that began before the write count as current.
+    void queryClient
+      .cancelQueries({ queryKey: [key] })
+      .then(() => queryClient.invalidateQueries({ queryKey: [key] }));
+  }
 }
 
 /** Creates the client through which every failed read or write reaches the error banner. */

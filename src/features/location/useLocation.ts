@@ -1,16 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { isFixFresh } from './fixRules';
 import { getGpsStatus, type GpsStatus } from './gpsStatus';
 import { useLocationTracker } from './locationTracker';
 import { useClock } from '../../lib/clock';
-import type { Position } from '../../lib/geo';
+import { getDistanceM, type Position } from '../../lib/geo';
 import { SECOND_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
 
 const ACCESS_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const COARSE_STEP_M = 200;
 /** A coarser fix comes from cell towers or an approximate permission. */
 const MAX_RECORD_ACCURACY_M = 100;
 
@@ -37,6 +38,21 @@ export function useLocationUpdates(): void {
 export function useFreshFix(): LocationFix | null {
   const fix = useStore(useLocationTracker(), (state) => state.latestFix);
   return useClock((nowMs) => fix !== null && isFixFresh(fix, nowMs)) ? fix : null;
+}
+
+/** Returns the last known position. Re-renders only after it has moved 200 m. */
+export function useCoarsePosition(): Position | null {
+  const tracker = useLocationTracker();
+  const [position, setPosition] = useState<Position | null>(tracker.getState().latestFix);
+  useEffect(
+    () =>
+      tracker.subscribe(({ latestFix }) => {
+        if (latestFix && (!position || getDistanceM(position, latestFix) > COARSE_STEP_M))
+          setPosition(latestFix);
+      }),
+    [tracker, position],
+  );
+  return position;
 }
 
 /** Re-renders only when the status changes, whether a fix or the clock changes it. */

@@ -6,7 +6,7 @@ import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
 import type { Action } from '../../ui/Button';
 import { useConfirm } from '../../ui/ConfirmDialog';
-import { runWithBanner, useFailureStore } from '../errors/failureStore';
+import { useCreateSettingsAction } from '../device/useSettingsAction';
 
 export function useAccessProblem(): AccessProblem | null {
   return useStore(useLocationTracker(), (state) => getAccessProblem(state.access));
@@ -16,17 +16,14 @@ export function useAccessProblem(): AccessProblem | null {
 export function useGetAccessAction(): (problem: AccessProblem) => Action {
   const { system } = useServices();
   const tracker = useLocationTracker();
-  const failures = useFailureStore();
+  const createSettingsAction = useCreateSettingsAction();
   return (problem) => {
     if (problem === 'undetermined') {
       return { label: t('common.allow'), onPress: () => void tracker.requestPermission() };
     }
-    const openSettings =
-      problem === 'servicesOff' ? system.openLocationSettings : system.openAppSettings;
-    return {
-      label: t('common.openSettings'),
-      onPress: () => void runWithBanner(failures, t('errors.openSettings'), openSettings),
-    };
+    return createSettingsAction(
+      problem === 'servicesOff' ? system.openLocationSettings : system.openAppSettings,
+    );
   };
 }
 

@@ -11,6 +11,9 @@ export const settingsSchema = z.object({
   speedUnit: z.enum(SPEED_UNITS).catch('kn'),
   lengthUnit: z.enum(LENGTH_UNITS).catch('ft'),
   appearance: z.enum(APPEARANCES).catch('system'),
+  /** The favourite shown on Today. */
+  favouriteStationId: z.string().nullable().catch(null),
+  isExactAlarmHintDismissed: z.boolean().catch(false),
   /** A failure from the background that the banner has not shown yet. */
   lastError: z.object({ title: z.string(), reason: z.string() }).nullable().catch(null),
 });

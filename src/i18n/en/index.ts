@@ -2,6 +2,7 @@ import { common, errors, forms, instruments, tabs, time, units } from './common'
 import { location, map } from './location';
 import { boat, firstRun, logbook, settings, today } from './screens';
 import { spots } from './spots';
+import { notifications, reminders, sky, tides } from './tides';
 import { trips } from './trips';
 
 export const en = {
@@ -14,9 +15,13 @@ export const en = {
   location,
   logbook,
   map,
+  notifications,
+  reminders,
   settings,
+  sky,
   spots,
   tabs,
+  tides,
   time,
   today,
   trips,

@@ -10,6 +10,7 @@ import { MapButton } from '../../features/map/MapButton';
 import { CategorySheet } from '../../features/spots/CategorySheet';
 import { SpotSheet } from '../../features/spots/SpotSheet';
 import { toSpotDraft, useMarkSpot } from '../../features/spots/useMarkSpot';
+import { TideHeightChip } from '../../features/tides/views/TideChips';
 import { TripStatusChip } from '../../features/trips/TripInstruments';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';
@@ -48,6 +49,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
         <Row gap="sm" wrap style={styles.chips}>
           <TripStatusChip />
           <GpsChip showsAccuracy />
+          <TideHeightChip onPress={(stationId) => navigation.navigate('Station', { stationId })} />
         </Row>
         <ErrorBanner />
         <LocationAccessBanner />

@@ -4,6 +4,10 @@ import { GpsChip } from '../../features/location/GpsChip';
 import { LocationAccessBanner } from '../../features/location/LocationAccessBanner';
 import { useLocationUpdates } from '../../features/location/useLocation';
 import { useMarkSpot } from '../../features/spots/useMarkSpot';
+import { useStationTides, useTodayStationId } from '../../features/tides/useTides';
+import { NextTideCard } from '../../features/tides/views/NextTideCard';
+import { TideCacheChip } from '../../features/tides/views/TideChips';
+import { TidePromptCard } from '../../features/tides/views/TidePromptCard';
 import { InterruptedTripCard } from '../../features/trips/InterruptedTripCard';
 import { LiveTripCard } from '../../features/trips/LiveTripCard';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
@@ -21,6 +25,8 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   useLocationUpdates();
   const date = useClock((nowMs) => formatDate(nowMs, 'long'));
   const hasTrip = useActiveTrip((trip) => trip.id) !== null;
+  const stationId = useTodayStationId();
+  const tides = useStationTides(stationId);
   const startTrip = useStartTrip(() => navigation.navigate('Map'));
   const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
 
@@ -29,10 +35,24 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
       <ScreenScroll>
         <Row gap="sm" wrap>
           <GpsChip />
+          <TideCacheChip onPress={() => navigation.navigate('Tides')} />
         </Row>
         <LocationAccessBanner />
         <InterruptedTripCard onEnded={(tripId) => navigation.navigate('TripDetail', { tripId })} />
         {hasTrip && <LiveTripCard onPress={() => navigation.navigate('Map')} />}
+        {stationId === null && (
+          <TidePromptCard
+            title={t('tides.pickStation')}
+            message={t('tides.pickStationMessage')}
+            onPress={() => navigation.navigate('Tides')}
+          />
+        )}
+        {tides && (
+          <NextTideCard
+            tides={tides}
+            onPress={() => navigation.navigate('Station', { stationId: tides.station.id })}
+          />
+        )}
         <Button
           isLarge
           icon="play"

@@ -1,0 +1,92 @@
+import {
+  addFreshFavourite,
+  createReminder,
+  FIXED_HILO_RESPONSE,
+  launchWithFavourite,
+  NEWPORT_ID,
+  readTides,
+} from '../../test/factories/tides';
+import { flushPromises, restartRuntime, selectRows } from '../../test/launchRuntime';
+import { tideReminders } from '../db/schema/tides';
+import { reconcileReminders } from './reconcileReminders';
+import { refreshStations } from './refreshTides';
+import { saveTideReminder } from './saveTideReminder';
+
+let runtime;
+let notifications;
+
+function listTriggerTimes() {
+  return notifications.listPending().map(({ triggerAtMs }) => triggerAtMs);
+}
+
+beforeEach(async () => {
+  runtime = await launchWithFavourite();
+  notifications = runtime.services.notifications;
+  await saveTideReminder(runtime, createReminder({ eventType: 'any', leadMin: 0 }));
+});
+
+it('adds no duplicate for an overlapping reminder', async () => {
+  const timesBefore = listTriggerTimes();
+
+  await saveTideReminder(runtime, createReminder({ eventType: 'high', leadMin: 0 }));
+
+  expect(listTriggerTimes()).toEqual(timesBefore);
+});
+
+it('schedules lost notifications again on launch', async () => {
+  const timesBefore = listTriggerTimes();
+  await notifications.cancel(notifications.listPending()[0].id);
+
+  await restartRuntime(runtime);
+  await flushPromises();
+
+  expect(listTriggerTimes()).toEqual(timesBefore);
+});
+
+it('follows the predictions of a refresh', async () => {
+  runtime.services.network.noaaOverrides.hilo = FIXED_HILO_RESPONSE;
+
+  await refreshStations(runtime, [NEWPORT_ID]);
+
+  expect(listTriggerTimes()).toEqual(
+    ['09:50', '16:00', '22:10'].map((time) => Date.parse(`2027-06-14T${time}Z`)),
+  );
+});
+
+it('schedules the earliest 55 of more than 81 due', async () => {
+  const eventTimesMs = [];
+  for (const stationId of [NEWPORT_ID, '8518750', '8410140']) {
+    await addFreshFavourite(runtime, stationId);
+    await saveTideReminder(runtime, createReminder({ stationId, eventType: 'any', leadMin: 0 }));
+    eventTimesMs.push(...(await readTides(runtime, stationId)).events.map(({ timeMs }) => timeMs));
+  }
+
+  const dueTimesMs = eventTimesMs.filter((timeMs) => timeMs > Date.now()).sort();
+  expect(dueTimesMs.length).toBeGreaterThan(81);
+  expect(listTriggerTimes()).toEqual(dueTimesMs.slice(0, 55));
+});
+
+it('leaves the notifications of the anchor watch alone', async () => {
+  await notifications.schedule({ id: 'anchor:watchdog:0', triggerAtMs: Date.now() + 90_000 });
+
+  await reconcileReminders(runtime);
+
+  expect(await notifications.listPendingIds()).toContain('anchor:watchdog:0');
+});
+
+it('records what it scheduled', async () => {
+  expect(await selectRows(runtime, tideReminders)).toMatchObject([
+    { notificationIds: await notifications.listPendingIds() },
+  ]);
+});
+
+it('turns reminders off and says so when the permission is revoked', async () => {
+  notifications.isGranted = false;
+
+  await reconcileReminders(runtime);
+
+  expect(await selectRows(runtime, tideReminders)).toMatchObject([{ isEnabled: false }]);
+  expect(runtime.failures.getState().failures).toMatchObject([
+    { title: 'Tide reminders were turned off' },
+  ]);
+});

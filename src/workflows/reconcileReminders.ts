@@ -1,0 +1,120 @@
+import { invalidateQueries } from '../features/errors/createQueryClient';
+import { runWithBanner } from '../features/errors/failureStore';
+import { findStationTides } from '../features/tides/data/tideRepository';
+import {
+  listReminders,
+  type TideReminder,
+  updateReminder,
+} from '../features/tides/reminders/reminderRepository';
+import {
+  getNotificationStationId,
+  listTideNotifications,
+} from '../features/tides/reminders/tideNotifications';
+import { FAVOURITES_KEY } from '../features/tides/useTides';
+import { t } from '../i18n/translate';
+import { SECOND_MS } from '../lib/time';
+import type { NotificationService, ScheduledNotification } from '../services/notifications';
+import type { Runtime } from './runtime';
+
+/** iOS keeps 64 pending notifications. The remaining slots belong to the anchor watch. */
+const MAX_REMINDER_COUNT = 55;
+/** iOS rejects, and Android discards, a notification whose time has passed when it arrives. */
+const MIN_LEAD_MS = 5 * SECOND_MS;
+
+interface TidePlan {
+  reminder: TideReminder;
+  notifications: ScheduledNotification[];
+}
+
+function isReminderId(id: string): boolean {
+  return getNotificationStationId(id) !== null;
+}
+
+/** Returns the earliest `maxCount` notifications with distinct IDs. */
+function selectEarliest(
+  notifications: ScheduledNotification[],
+  maxCount: number,
+): ScheduledNotification[] {
+  const notificationsById = new Map(
+    notifications.map((notification) => [notification.id, notification]),
+  );
+  return [...notificationsById.values()]
+    .sort((a, b) => a.triggerAtMs - b.triggerAtMs)
+    .slice(0, maxCount);
+}
+
+function planTideReminders(
+  { database, settings }: Runtime,
+  isGranted: boolean,
+): Promise<TidePlan[]> {
+  return database.read(async (session) => {
+    const plans: TidePlan[] = [];
+    for (const reminder of await listReminders(session)) {
+      const tides =
+        isGranted && reminder.isEnabled && (await findStationTides(session, reminder.stationId));
+      plans.push({
+        reminder,
+        notifications: tides
+          ? listTideNotifications(reminder, tides, settings.getState().lengthUnit, Date.now())
+          : [],
+      });
+    }
+    return plans;
+  });
+}
+
+/** Pending notifications are scheduled again too: Android drops their alarms on a force stop. */
+async function syncNotifications(
+  service: NotificationService,
+  expectedNotifications: ScheduledNotification[],
+): Promise<void> {
+  const expectedIds = expectedNotifications.map(({ id }) => id);
+  for (const id of await service.listPendingIds()) {
+    if (isReminderId(id) && !expectedIds.includes(id)) await service.cancel(id);
+  }
+  for (const notification of expectedNotifications) {
+    if (notification.triggerAtMs >= Date.now() + MIN_LEAD_MS) await service.schedule(notification);
+  }
+}
+
+async function recordTidePlans(
+  { database, failures }: Runtime,
+  plans: TidePlan[],
+  scheduledIds: string[],
+  isGranted: boolean,
+): Promise<void> {
+  for (const { reminder, notifications } of plans) {
+    const notificationIds = notifications
+      .map(({ id }) => id)
+      .filter((id) => scheduledIds.includes(id));
+    if (reminder.isEnabled && !isGranted) {
+      await database.write((session) =>
+        updateReminder(session, reminder.id, { notificationIds, isEnabled: false }),
+      );
+      const title = t('reminders.turnedOff');
+      failures.getState().addFailure({ id: title, title, reason: t('notifications.deniedReason') });
+    } else if (notificationIds.join() !== reminder.notificationIds.join()) {
+      await database.write((session) => updateReminder(session, reminder.id, { notificationIds }));
+    }
+  }
+}
+
+/** Derives the expected reminders from the database and makes the scheduled ones match them. */
+export function reconcileReminders(runtime: Runtime): Promise<void> {
+  const { services, failures, queryClient, enqueueReconciliation } = runtime;
+  return runWithBanner(failures, t('reminders.scheduleFailed'), () =>
+    enqueueReconciliation(async () => {
+      const { isGranted } = await services.notifications.getAccess();
+      const tidePlans = await planTideReminders(runtime, isGranted);
+      const notifications = selectEarliest(
+        tidePlans.flatMap((plan) => plan.notifications),
+        MAX_REMINDER_COUNT,
+      );
+
+      await syncNotifications(services.notifications, notifications);
+      const scheduledIds = notifications.map(({ id }) => id);
+      await recordTidePlans(runtime, tidePlans, scheduledIds, isGranted);
+      invalidateQueries(queryClient, [FAVOURITES_KEY]);
+    }),
+  );
+}
