@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     // modules/backup-exclusion excludes the database in the same way.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
@@ -55,6 +56,10 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-status-bar',
     [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:
@@ -70,7 +75,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-notifications',
-      { icon: './assets/icons/notification.png', color: palettes.light.primary },
+      {
+        icon: './assets/icons/notification.png',
+        color: palettes.light.primary,
+        sounds: ['./assets/sounds/anchor_alarm.wav'],
+      },
     ],
     [
       'expo-splash-screen',

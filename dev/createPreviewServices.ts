@@ -1,3 +1,4 @@
+import { setAlarmAudible } from './alarmSound';
 import { BrowserMapView } from './map/BrowserMapView';
 import { registerCoastlineTiles } from './map/coastlineTiles';
 import type { Services } from '../src/services/services';
@@ -11,6 +12,7 @@ export function createPreviewServices({
   keyValue,
 }: Pick<Services, 'sqlite' | 'keyValue'>): PreviewServices {
   const device = createFakeDevice(sqlite);
+  device.alarm.onSoundChange = setAlarmAudible;
   return {
     ...device,
     keyValue,

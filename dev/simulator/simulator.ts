@@ -37,6 +37,7 @@ export interface Simulator {
   setWriteFailure: (isEnabled: boolean) => void;
   /** Delivered, then scheduled. `triggerAtMs` is null for an immediate notification. */
   getNotifications: () => LocalNotification[];
+  isAlarmPlaying: () => boolean;
 }
 
 declare global {
@@ -105,6 +106,7 @@ export function createSimulator(services: PreviewServices, runtime: Runtime): Si
       services.network.noaaOverrides[kind] = response;
     },
     setWriteFailure: (areWritesFailing) => setConditions({ areWritesFailing }),
+    isAlarmPlaying: () => services.alarm.isSounding,
     getNotifications: () => [
       ...services.notifications.listDelivered(),
       ...services.notifications.listPending(),

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createAlarmService } from './alarm';
 import { appState } from './appState';
+import { battery } from './battery';
 import { location } from './location';
 import { NativeMapView } from './NativeMapView';
 import { createNetworkService } from './network';
@@ -12,7 +14,9 @@ import type { Services } from '../services/services';
 
 export function createPhoneServices(): Services {
   return {
+    alarm: createAlarmService(),
     appState,
+    battery,
     keyValue: AsyncStorage,
     location,
     map: {

@@ -58,6 +58,7 @@ it('does not stop a task that is not registered', async () => {
 });
 
 it('reports an approximate permission as not precise', async () => {
+  Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.getForegroundPermissionsAsync.mockResolvedValue({
     status: 'granted',
     android: { accuracy: 'coarse' },

@@ -60,11 +60,15 @@ export const location: LocationService = {
     return {
       permission: status,
       isPrecise: android?.accuracy === 'fine' || ios?.accuracy === 'full',
+      isBackgroundGranted: (await Location.getBackgroundPermissionsAsync()).granted,
       areServicesEnabled: await Location.hasServicesEnabledAsync(),
     };
   },
   async requestPermission() {
     await Location.requestForegroundPermissionsAsync();
+  },
+  async requestBackgroundPermission() {
+    await Location.requestBackgroundPermissionsAsync();
   },
   async startWatcher(onFixes) {
     const subscription = await Location.watchPositionAsync(WATCHER_OPTIONS, (position) =>

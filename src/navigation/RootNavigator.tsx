@@ -9,6 +9,7 @@ import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { SpotFormScreen } from '../screens/logbook/SpotFormScreen';
 import { TripDetailScreen } from '../screens/logbook/TripDetailScreen';
 import { TripFormScreen } from '../screens/logbook/TripFormScreen';
+import { AnchorWatchScreen } from '../screens/map/AnchorWatchScreen';
 import type { StackParamList } from '../screens/routes';
 import { StationScreen } from '../screens/tides/StationScreen';
 import { TideReminderFormScreen } from '../screens/tides/TideReminderFormScreen';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TideReminders" component={TideRemindersScreen} />
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
+              <Stack.Screen name="AnchorWatch" component={AnchorWatchScreen} />
               <Stack.Screen name="SpotForm" component={SpotFormScreen} />
               <Stack.Screen name="TideReminderForm" component={TideReminderFormScreen} />
               <Stack.Screen name="TripForm" component={TripFormScreen} />

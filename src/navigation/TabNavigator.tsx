@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar } from './TabBar';
-import { useNotificationTaps } from './useNotificationTaps';
+import { useEventNavigation } from './useEventNavigation';
 import { BoatScreen } from '../screens/boat/BoatScreen';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -13,7 +13,7 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  useNotificationTaps();
+  useEventNavigation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />

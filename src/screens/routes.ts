@@ -24,6 +24,7 @@ export type TabParamList = {
 export type StackParamList = {
   FirstRun: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
+  AnchorWatch: undefined;
   Settings: undefined;
   SpotForm: { draft: SpotDraft };
   Station: { stationId: string };

@@ -1,3 +1,4 @@
+import type { AlarmService, BatteryService } from './alarm';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
@@ -8,7 +9,9 @@ import { createRequiredContext } from '../lib/requiredContext';
 
 /** Everything that touches the device or the network. An entry point creates it. */
 export interface Services {
+  alarm: AlarmService;
   appState: AppStateService;
+  battery: BatteryService;
   keyValue: KeyValueService;
   location: LocationService;
   map: MapService;

@@ -6,6 +6,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { RuntimeProvider } from './RuntimeProvider';
 import { StartupGate } from './StartupGate';
 import { ThemeProvider } from './ThemeProvider';
+import { AnchorAlarmHost } from '../features/anchor/views/AnchorAlarmHost';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ConfirmProvider } from '../ui/ConfirmDialog';
 import { ToastHost } from '../ui/Toast';
@@ -17,14 +18,16 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
       <RuntimeProvider runtime={runtime}>
         <ThemeProvider>
           <StartupGate>
-            <ErrorBoundary>
-              <ConfirmProvider>
-                <BottomSheetModalProvider>
-                  <RootNavigator />
-                </BottomSheetModalProvider>
-                <ToastHost />
-              </ConfirmProvider>
-            </ErrorBoundary>
+            <AnchorAlarmHost>
+              <ErrorBoundary>
+                <ConfirmProvider>
+                  <BottomSheetModalProvider>
+                    <RootNavigator />
+                  </BottomSheetModalProvider>
+                  <ToastHost />
+                </ConfirmProvider>
+              </ErrorBoundary>
+            </AnchorAlarmHost>
           </StartupGate>
         </ThemeProvider>
       </RuntimeProvider>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { DatabaseContext } from '../db/database';
+import { AnchorMonitorContext } from '../features/anchor/anchorMonitor';
 import { FailureStoreContext } from '../features/errors/failureStore';
 import { LocationTrackerContext } from '../features/location/locationTracker';
 import { SettingsStoreContext } from '../features/settings/settingsStore';
@@ -22,7 +23,11 @@ export function RuntimeProvider({
             <FailureStoreContext value={runtime.failures}>
               <SettingsStoreContext value={runtime.settings}>
                 <LocationTrackerContext value={runtime.locationTracker}>
-                  <TripRecorderContext value={runtime.tripRecorder}>{children}</TripRecorderContext>
+                  <TripRecorderContext value={runtime.tripRecorder}>
+                    <AnchorMonitorContext value={runtime.anchorMonitor}>
+                      {children}
+                    </AnchorMonitorContext>
+                  </TripRecorderContext>
                 </LocationTrackerContext>
               </SettingsStoreContext>
             </FailureStoreContext>

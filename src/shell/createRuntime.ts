@@ -1,5 +1,6 @@
 import { startRuntime } from './startRuntime';
 import { createDatabase } from '../db/database';
+import { createAnchorMonitor } from '../features/anchor/anchorMonitor';
 import { createQueryClient } from '../features/errors/createQueryClient';
 import { createFailureStore } from '../features/errors/failureStore';
 import { createLocationTracker } from '../features/location/locationTracker';
@@ -13,6 +14,7 @@ import type { Runtime } from '../workflows/runtime';
 export function createRuntime(services: Services): Runtime {
   const database = createDatabase(services.sqlite);
   const failures = createFailureStore();
+  const settings = createSettingsStore(services.keyValue, failures);
   let startup: Promise<void> | null = null;
 
   const runtime: Runtime = {
@@ -20,11 +22,12 @@ export function createRuntime(services: Services): Runtime {
     database,
     failures,
     queryClient: createQueryClient(failures),
-    settings: createSettingsStore(services.keyValue, failures),
+    settings,
     locationTracker: createLocationTracker(services, failures, (fixes) =>
       handleFixes(runtime, fixes),
     ),
     tripRecorder: createTripRecorder(database, failures, services.system.createUuid),
+    anchorMonitor: createAnchorMonitor(services, database, failures, settings),
     enqueueReconciliation: createSerialQueue(),
     ensureStarted() {
       startup ??= startRuntime(runtime).catch((error: unknown) => {

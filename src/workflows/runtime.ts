@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Database } from '../db/database';
+import type { AnchorMonitor } from '../features/anchor/anchorMonitor';
 import type { FailureStore } from '../features/errors/failureStore';
 import type { LocationTracker } from '../features/location/locationTracker';
 import type { SettingsStore } from '../features/settings/settingsStore';
@@ -18,6 +19,7 @@ export interface Runtime {
   settings: SettingsStore;
   locationTracker: LocationTracker;
   tripRecorder: TripRecorder;
+  anchorMonitor: AnchorMonitor;
   /** Serialises the reconciliation of reminders. */
   enqueueReconciliation: SerialQueue;
   /** Opens the database and restores saved state, once. After a failure the next call retries. */

@@ -1,3 +1,4 @@
+import { createFakeAlarm, createFakeBattery, type FakeAlarm, type FakeBattery } from './fakeAlarm';
 import { createFakeAppState, type FakeAppState } from './fakeAppState';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
@@ -8,7 +9,9 @@ import type { SqliteService } from '../../src/services/storage';
 
 /** The controllable services that the tests and the browser preview share. */
 export interface FakeDevice {
+  alarm: FakeAlarm;
   appState: FakeAppState;
+  battery: FakeBattery;
   location: FakeLocation;
   network: FakeNetwork;
   notifications: FakeNotifications;
@@ -18,7 +21,9 @@ export interface FakeDevice {
 
 export function createFakeDevice(sqlite: SqliteService): FakeDevice {
   return {
+    alarm: createFakeAlarm(),
     appState: createFakeAppState(),
+    battery: createFakeBattery(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),

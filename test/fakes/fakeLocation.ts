@@ -20,7 +20,12 @@ export interface FakeLocation extends LocationService {
 
 export function createFakeLocation(): FakeLocation {
   const fake: FakeLocation = {
-    access: { permission: 'granted', isPrecise: true, areServicesEnabled: true },
+    access: {
+      permission: 'granted',
+      isPrecise: true,
+      isBackgroundGranted: true,
+      areServicesEnabled: true,
+    },
     permissionAnswer: 'granted',
     taskHandler: null,
     isTaskRunning: false,
@@ -29,6 +34,7 @@ export function createFakeLocation(): FakeLocation {
     async requestPermission() {
       if (fake.access.permission === 'undetermined') fake.access.permission = fake.permissionAnswer;
     },
+    requestBackgroundPermission: async () => undefined,
     async startWatcher(onFixes) {
       fake.watcher = onFixes;
       fake.onWatcherStart?.();

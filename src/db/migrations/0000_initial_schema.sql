@@ -1,3 +1,8 @@
+CREATE TABLE `anchor_watches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `favourite_stations` (
 	`station_id` text PRIMARY KEY NOT NULL,
 	`added_at_ms` integer NOT NULL,

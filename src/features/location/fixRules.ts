@@ -2,7 +2,7 @@ import { getDistanceM } from '../../lib/geo';
 import { SECOND_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
 
-const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 const MAX_USABLE_ACCURACY_M = 30;
 /** How far GPS time may lead the phone's clock before a timestamp counts as future-dated. */
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;

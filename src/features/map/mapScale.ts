@@ -14,10 +14,17 @@ interface MapScale {
   unit: DistanceUnit | LengthUnit;
 }
 
+function getMetersPerPoint(zoom: number, lat: number): number {
+  return (METERS_PER_POINT_AT_ZOOM_0 * Math.cos(degreesToRadians(lat))) / 2 ** zoom;
+}
+
+export function getZoomForScale(metersPerPoint: number, lat: number): number {
+  return Math.log2(getMetersPerPoint(0, lat) / metersPerPoint);
+}
+
 /** Returns the longest scale bar of 1, 2 or 5 × 10ⁿ units that fits. */
 export function getMapScale({ center, zoom }: MapViewport, units: Units): MapScale {
-  const metersPerPoint =
-    (METERS_PER_POINT_AT_ZOOM_0 * Math.cos(degreesToRadians(center[1]))) / 2 ** zoom;
+  const metersPerPoint = getMetersPerPoint(zoom, center[1]);
   const maxLengthM = metersPerPoint * MAX_BAR_WIDTH;
   const unit =
     convertFromSi(maxLengthM, units.distanceUnit) >= 0.5 ? units.distanceUnit : units.lengthUnit;

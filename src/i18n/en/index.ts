@@ -1,3 +1,4 @@
+import { anchor } from './anchor';
 import { common, errors, forms, instruments, tabs, time, units } from './common';
 import { location, map } from './location';
 import { boat, firstRun, logbook, settings, today } from './screens';
@@ -6,6 +7,7 @@ import { notifications, reminders, sky, tides } from './tides';
 import { trips } from './trips';
 
 export const en = {
+  anchor,
   boat,
   common,
   errors,

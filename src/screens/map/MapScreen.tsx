@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WatchStatusChip } from '../../features/anchor/views/WatchStatusChip';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
 import { GpsChip } from '../../features/location/GpsChip';
 import { LocationAccessBanner } from '../../features/location/LocationAccessBanner';
@@ -28,6 +30,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   // The position is taken when the picker opens, because the boat moves on while the user chooses.
   const [newWaypoint, setNewWaypoint] = useState<{ position: Position | null } | null>(null);
   const selectedSpot = route.params?.spot;
+  // A sheet is drawn above the navigator, so it would cover a screen pushed by a notification.
+  const isFocused = useIsFocused();
 
   return (
     <Column fill>
@@ -42,12 +46,19 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
           caption={t('spots.waypoint')}
           onPress={() => setNewWaypoint({ position: getCurrentPosition() })}
         />
+        <MapButton
+          icon="anchor"
+          label={t('anchor.title')}
+          caption={t('anchor.anchor')}
+          onPress={() => navigation.navigate('AnchorWatch')}
+        />
       </UnderwayMap>
       <InstrumentPanel onMarkSpot={markSpot} />
 
       <Column gap="sm" style={[styles.status, { top: insets.top + spacing.sm }]}>
         <Row gap="sm" wrap style={styles.chips}>
           <TripStatusChip />
+          <WatchStatusChip onPress={() => navigation.navigate('AnchorWatch')} />
           <GpsChip showsAccuracy />
           <TideHeightChip onPress={(stationId) => navigation.navigate('Station', { stationId })} />
         </Row>
@@ -55,7 +66,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
         <LocationAccessBanner />
       </Column>
 
-      {newWaypoint && (
+      {isFocused && newWaypoint && (
         <CategorySheet
           position={newWaypoint.position}
           onSelect={(category) => {
@@ -65,7 +76,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
           onClose={() => setNewWaypoint(null)}
         />
       )}
-      {selectedSpot && (
+      {isFocused && selectedSpot && (
         <SpotSheet
           spotId={selectedSpot.id}
           onEdit={(spot) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AnchorWatchCard } from '../../features/anchor/views/AnchorWatchCard';
 import { GpsChip } from '../../features/location/GpsChip';
 import { LocationAccessBanner } from '../../features/location/LocationAccessBanner';
 import { useLocationUpdates } from '../../features/location/useLocation';
@@ -38,6 +39,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
           <TideCacheChip onPress={() => navigation.navigate('Tides')} />
         </Row>
         <LocationAccessBanner />
+        <AnchorWatchCard onPress={() => navigation.navigate('AnchorWatch')} />
         <InterruptedTripCard onEnded={(tripId) => navigation.navigate('TripDetail', { tripId })} />
         {hasTrip && <LiveTripCard onPress={() => navigation.navigate('Map')} />}
         {stationId === null && (

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+
+import { ANCHOR_NOTIFICATION_PREFIX } from '../features/anchor/alarmChannels';
+import { useAnchorMonitor } from '../features/anchor/anchorMonitor';
+import { getNotificationStationId } from '../features/tides/reminders/tideNotifications';
+import { useStackNavigation } from '../screens/routes';
+import { useServices } from '../services/services';
+
+/** Opens screens for events that arise outside the navigator. */
+export function useEventNavigation(): void {
+  const { notifications } = useServices();
+  const anchorMonitor = useAnchorMonitor();
+  const navigation = useStackNavigation();
+
+  useEffect(
+    () =>
+      notifications.addTapListener((id) => {
+        const stationId = getNotificationStationId(id);
+        if (stationId !== null) navigation.navigate('Station', { stationId });
+        if (id.startsWith(ANCHOR_NOTIFICATION_PREFIX)) navigation.navigate('AnchorWatch');
+      }),
+    [navigation, notifications],
+  );
+
+  useEffect(
+    () =>
+      anchorMonitor.subscribe(({ watch }, { watch: previousWatch }) => {
+        const isAcknowledged = previousWatch?.alarm && watch?.alarm === null;
+        if (isAcknowledged) navigation.navigate('AnchorWatch');
+      }),
+    [anchorMonitor, navigation],
+  );
+}
