@@ -5,6 +5,7 @@ import palettes from './src/theme/palettes.json';
 
 const APP_ID = 'app.wakeline';
 const BRAND_COLOR = palettes.light.heroStart;
+const CAMERA_TEXT = 'Wakeline uses the camera to photograph your catch. Photos stay on this phone.';
 const BACKGROUND_LOCATION_TEXT =
   'Wakeline records your trip and watches your anchor while the screen is off. Your position stays on this phone.';
 
@@ -55,6 +56,23 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-sqlite',
     'expo-status-bar',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_TEXT,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_TEXT,
+        microphonePermission: false,
+        photosPermission: 'Wakeline adds the photo you choose to your catch.',
+      },
+    ],
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

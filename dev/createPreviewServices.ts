@@ -1,6 +1,8 @@
 import { setAlarmAudible } from './alarmSound';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMapView } from './map/BrowserMapView';
 import { registerCoastlineTiles } from './map/coastlineTiles';
+import { createBrowserClassifier, createBrowserPhotos } from './photos/browserPhotos';
 import type { Services } from '../src/services/services';
 import { createFakeDevice, type FakeDevice } from '../test/fakes/fakeDevice';
 
@@ -13,8 +15,11 @@ export function createPreviewServices({
 }: Pick<Services, 'sqlite' | 'keyValue'>): PreviewServices {
   const device = createFakeDevice(sqlite);
   device.alarm.onSoundChange = setAlarmAudible;
+  Object.assign(device.photos, createBrowserPhotos(device.files));
   return {
     ...device,
+    classifier: createBrowserClassifier(),
+    DatePicker: BrowserDatePicker,
     keyValue,
     map: {
       MapView: BrowserMapView,

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
+import { persistFiles } from './browserFiles';
 import { createPreviewServices } from './createPreviewServices';
 import { PreviewPage } from './page/PreviewPage';
 import { createSimulator } from './simulator/simulator';
@@ -17,4 +18,6 @@ const simulator = createSimulator(services, runtime);
 services.location.taskHandler = (fixes) => handleFixes(runtime, fixes);
 window.simulator = simulator;
 
-registerRootComponent(() => <PreviewPage runtime={runtime} simulator={simulator} />);
+void persistFiles(services.files).then(() =>
+  registerRootComponent(() => <PreviewPage runtime={runtime} simulator={simulator} />),
+);

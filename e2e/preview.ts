@@ -53,3 +53,9 @@ export async function emitPositions(page, positions, intervalMs = 2000) {
   await page.clock.setSystemTime(fixes.at(-1).timestampMs);
   await page.evaluate((batch) => window.simulator.emitFixes(batch), fixes);
 }
+
+export async function chooseFile(page, buttonName, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await chooser).setFiles(file);
+}

@@ -1,6 +1,8 @@
 import { createRun } from './factories/fixes';
+import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { createFakeDevice } from './fakes/fakeDevice';
 import { FakeMapView } from './fakes/FakeMapView';
+import { createFixedClassifier } from './fakes/fakePhotos';
 import { createMemoryKeyValue, createMemorySqlite } from './fakes/memoryStorage';
 import { createRuntime } from '../src/shell/createRuntime';
 import { handleFixes } from '../src/workflows/handleFixes';
@@ -8,6 +10,8 @@ import { handleFixes } from '../src/workflows/handleFixes';
 export function createTestServices() {
   return {
     ...createFakeDevice(createMemorySqlite()),
+    classifier: createFixedClassifier(),
+    DatePicker: FakeDatePicker,
     keyValue: createMemoryKeyValue(),
     map: {
       MapView: FakeMapView,
@@ -72,4 +76,8 @@ export async function captureStatements(runtime, operation) {
   await operation();
   runtime.services.sqlite.onStatement = null;
   return statements;
+}
+
+export function listFiles(runtime) {
+  return [...runtime.services.files.contents.keys()].sort();
 }

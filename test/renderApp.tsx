@@ -58,6 +58,11 @@ export async function typeText(label, text) {
   await runInApp(() => fireEvent.changeText(input, text));
 }
 
+export async function pickDate(label, timeMs) {
+  await pressButton(new RegExp(`^${label}`));
+  await typeText('Date picker', String(timeMs));
+}
+
 export function emitFixes(runtime, fixes) {
   return runInApp(() => deliverFixes(runtime, fixes));
 }

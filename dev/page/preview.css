@@ -97,3 +97,20 @@
   margin-bottom: 0;
   font-family: Inter_400Regular, sans-serif;
 }
+
+.date-picker {
+  padding: 12px;
+  border: 1px solid #d7e0eb;
+  border-radius: 12px;
+  font:
+    16px Inter_400Regular,
+    sans-serif;
+}
+.viewfinder {
+  margin: auto 32px;
+  color: #c2ddf0;
+  font:
+    15px/21px Inter_400Regular,
+    sans-serif;
+  text-align: center;
+}

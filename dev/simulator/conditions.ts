@@ -7,6 +7,8 @@ export const DEFAULT_CONDITIONS = {
   isLocationPrecise: true,
   isBackgroundLocationGranted: true,
   areNotificationsGranted: true,
+  isCameraGranted: true,
+  isStorageLow: false,
   isBatteryLow: false,
   isBatteryOptimized: false,
   isAirplaneModeOn: false,
@@ -23,6 +25,8 @@ export const CONDITION_LABELS: Record<keyof Conditions, string> = {
   isLocationPrecise: 'Precise location',
   isBackgroundLocationGranted: 'Background location',
   areNotificationsGranted: 'Notifications',
+  isCameraGranted: 'Camera permission',
+  isStorageLow: 'Low storage',
   isBatteryLow: 'Low battery',
   isBatteryOptimized: 'Battery optimization',
   isAirplaneModeOn: 'Airplane mode',
@@ -33,18 +37,31 @@ export const PERMISSION_CONDITIONS = {
   location: 'isLocationGranted',
   backgroundLocation: 'isBackgroundLocationGranted',
   notifications: 'areNotificationsGranted',
+  camera: 'isCameraGranted',
 } satisfies Record<string, keyof Conditions>;
 
 function toStatus(isGranted: boolean): 'granted' | 'denied' {
   return isGranted ? 'granted' : 'denied';
 }
 
-function serializePermissions({ battery, location, notifications }: PreviewServices): string {
-  return JSON.stringify([location.access, notifications.isGranted, battery.isOptimized]);
+function serializePhoneSettings({
+  battery,
+  files,
+  location,
+  notifications,
+  photos,
+}: PreviewServices): string {
+  return JSON.stringify([
+    location.access,
+    notifications.isGranted,
+    photos.isCameraGranted,
+    battery.isOptimized,
+    files.freeBytes,
+  ]);
 }
 
 export function applyConditions(services: PreviewServices, conditions: Conditions): void {
-  const previousPermissions = serializePermissions(services);
+  const previousSettings = serializePhoneSettings(services);
   services.location.access = {
     permission: toStatus(conditions.isLocationGranted),
     isPrecise: conditions.isLocationPrecise,
@@ -54,8 +71,10 @@ export function applyConditions(services: PreviewServices, conditions: Condition
   services.notifications.isGranted = conditions.areNotificationsGranted;
   services.battery.level = conditions.isBatteryLow ? 0.1 : 0.9;
   services.battery.isOptimized = conditions.isBatteryOptimized;
+  services.photos.isCameraGranted = conditions.isCameraGranted;
+  services.files.freeBytes = conditions.isStorageLow ? 40e6 : 12.4e9;
   services.network.isConnected = !conditions.isAirplaneModeOn;
   services.sqlite.setWriteFailure(conditions.areWritesFailing);
-  // On a phone, the user changes a permission in Settings and then returns to the app.
-  if (serializePermissions(services) !== previousPermissions) services.appState.setForeground(true);
+  // On a phone, the user changes these in Settings and then returns to the app.
+  if (serializePhoneSettings(services) !== previousSettings) services.appState.setForeground(true);
 }

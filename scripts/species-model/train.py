@@ -75,7 +75,9 @@ def convert_to_tflite(classifier: keras.Model) -> bytes:
     scores = classifier(keras.ops.concatenate([image, keras.ops.flip(image, axis=2)]))
     model = keras.Model(image, keras.ops.mean(scores, axis=0, keepdims=True))
     with tempfile.TemporaryDirectory() as saved_model_directory:
-        model.export(saved_model_directory, verbose=False)
+        # Without a signature the batch size is dynamic, which LiteRT.js rejects.
+        signature = [tf.TensorSpec(image.shape, tf.float32)]
+        model.export(saved_model_directory, input_signature=signature, verbose=False)
         converter = tf.lite.TFLiteConverter.from_saved_model(saved_model_directory)
         converter.optimizations = [tf.lite.Optimize.DEFAULT]
         converter.target_spec.supported_types = [tf.float16]

@@ -3,10 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAlarmService } from './alarm';
 import { appState } from './appState';
 import { battery } from './battery';
+import { createClassifier } from './classifier';
+import { files } from './files';
 import { location } from './location';
+import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { photos } from './photos';
 import { sqlite } from './sqlite';
 import { createSystemService } from './system';
 import { configureTileProvider } from './tileProvider';
@@ -17,6 +21,9 @@ export function createPhoneServices(): Services {
     alarm: createAlarmService(),
     appState,
     battery,
+    classifier: createClassifier(),
+    DatePicker: NativeDatePicker,
+    files,
     keyValue: AsyncStorage,
     location,
     map: {
@@ -25,6 +32,7 @@ export function createPhoneServices(): Services {
     },
     network: createNetworkService(),
     notifications: createNotificationService(),
+    photos,
     sqlite,
     system: createSystemService(),
   };

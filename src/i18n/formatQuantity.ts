@@ -48,6 +48,16 @@ export function formatLength(lengthM: number | null, unit: LengthUnit): Quantity
   return formatSiValue(lengthM, unit, 0);
 }
 
+/** Formats a value that the user typed, with up to two decimals and no trailing zeros. */
+export function formatMeasurement(siValue: number | null, unit: Unit): Quantity {
+  const { value, unit: symbol } = formatSiValue(siValue, unit, 2);
+  return createQuantity(value.replace(/\.?0+$/, ''), symbol);
+}
+
+export function formatCount(count: number): Quantity {
+  return createQuantity(formatNumber(count, 0));
+}
+
 export function formatTideHeight(heightM: number | null, unit: LengthUnit): Quantity {
   return formatSiValue(heightM, unit, unit === 'ft' ? 1 : 2);
 }

@@ -14,6 +14,8 @@ const DATE_STYLES = {
   short: { weekday: 'short', month: 'short', day: 'numeric' },
   /** Sat, Jun 12, 2027 */
   shortWithYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
+  /** Jun 12, 2027 */
+  date: { month: 'short', day: 'numeric', year: 'numeric' },
   /** Jun 12 */
   monthAndDay: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'short' },

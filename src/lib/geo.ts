@@ -58,3 +58,9 @@ export function isInsideBounds(
   const nearestLon = unwrapLongitude(lon, (west + east) / 2);
   return lat >= south && lat <= north && nearestLon >= west && nearestLon <= east;
 }
+
+/** The longitudes continue past ±180° when the square crosses the antimeridian. */
+export function getBoundsAround(center: Position, radiusM: number): Bounds {
+  const edges = [0, 90, 180, 270].map((bearingDeg) => movePosition(center, radiusM, bearingDeg));
+  return getBounds(edges.map(({ lat, lon }) => [unwrapLongitude(lon, center.lon), lat]));
+}

@@ -25,3 +25,7 @@ export function getMonthRange(timeMs: number): TimeRange {
     endMs: new Date(date.getFullYear(), date.getMonth() + 1).getTime(),
   };
 }
+
+export function getYearRange(year: number): TimeRange {
+  return { startMs: new Date(year, 0).getTime(), endMs: new Date(year + 1, 0).getTime() };
+}

@@ -5,7 +5,13 @@ export const LENGTH_UNITS = ['ft', 'm'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export type SpeedUnit = (typeof SPEED_UNITS)[number];
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
-export type Unit = DistanceUnit | SpeedUnit | LengthUnit;
+export type Unit = DistanceUnit | SpeedUnit | LengthUnit | 'in' | 'cm' | 'lb' | 'kg' | 'gal' | 'l';
+
+/** The length unit selects the units of all smaller quantities. */
+export const UNIT_FAMILIES = {
+  ft: { fishLength: 'in', weight: 'lb', volume: 'gal' },
+  m: { fishLength: 'cm', weight: 'kg', volume: 'l' },
+} as const;
 
 export const SPEED_UNIT_BY_DISTANCE_UNIT: Record<DistanceUnit, SpeedUnit> = {
   nm: 'kn',
@@ -13,7 +19,7 @@ export const SPEED_UNIT_BY_DISTANCE_UNIT: Record<DistanceUnit, SpeedUnit> = {
   km: 'kmh',
 };
 
-/** Metres, or metres per second, in one of each unit. */
+/** Metres, metres per second, kilograms or litres in one of each unit. */
 const SI_FACTORS: Record<Unit, number> = {
   nm: 1852,
   mi: 1609.344,
@@ -23,6 +29,12 @@ const SI_FACTORS: Record<Unit, number> = {
   kmh: 1 / 3.6,
   ft: 0.3048,
   m: 1,
+  in: 0.0254,
+  cm: 0.01,
+  lb: 0.45359237,
+  kg: 1,
+  gal: 3.785411784,
+  l: 1,
 };
 
 export function convertFromSi(siValue: number, unit: Unit): number {

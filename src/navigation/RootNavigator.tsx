@@ -6,6 +6,10 @@ import { TabNavigator } from './TabNavigator';
 import { useSetting } from '../features/settings/settingsStore';
 import { SettingsScreen } from '../screens/boat/SettingsScreen';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
+import { CatchDetailScreen } from '../screens/logbook/CatchDetailScreen';
+import { CatchFormScreen } from '../screens/logbook/CatchFormScreen';
+import { InsightsScreen } from '../screens/logbook/InsightsScreen';
+import { KnownSpeciesScreen } from '../screens/logbook/KnownSpeciesScreen';
 import { SpotFormScreen } from '../screens/logbook/SpotFormScreen';
 import { TripDetailScreen } from '../screens/logbook/TripDetailScreen';
 import { TripFormScreen } from '../screens/logbook/TripFormScreen';
@@ -32,12 +36,16 @@ export function RootNavigator(): ReactElement {
         {hasCompletedFirstRun ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="CatchDetail" component={CatchDetailScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="KnownSpecies" component={KnownSpeciesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Station" component={StationScreen} />
             <Stack.Screen name="TideReminders" component={TideRemindersScreen} />
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="AnchorWatch" component={AnchorWatchScreen} />
+              <Stack.Screen name="CatchForm" component={CatchFormScreen} />
               <Stack.Screen name="SpotForm" component={SpotFormScreen} />
               <Stack.Screen name="TideReminderForm" component={TideReminderFormScreen} />
               <Stack.Screen name="TripForm" component={TripFormScreen} />

@@ -2,15 +2,26 @@ import { useEffect } from 'react';
 
 import { ANCHOR_NOTIFICATION_PREFIX } from '../features/anchor/alarmChannels';
 import { useAnchorMonitor } from '../features/anchor/anchorMonitor';
+import { loadCatchDraft } from '../features/catches/form/catchDraft';
+import { runWithBanner, useFailureStore } from '../features/errors/failureStore';
 import { getNotificationStationId } from '../features/tides/reminders/tideNotifications';
+import { t } from '../i18n/translate';
 import { useStackNavigation } from '../screens/routes';
 import { useServices } from '../services/services';
 
 /** Opens screens for events that arise outside the navigator. */
 export function useEventNavigation(): void {
-  const { notifications } = useServices();
+  const { keyValue, notifications } = useServices();
+  const failures = useFailureStore();
   const anchorMonitor = useAnchorMonitor();
   const navigation = useStackNavigation();
+
+  useEffect(() => {
+    void runWithBanner(failures, t('errors.read'), async () => {
+      const draft = await loadCatchDraft(keyValue);
+      if (draft) navigation.navigate('CatchForm', { draft, isRestored: true });
+    });
+  }, [failures, keyValue, navigation]);
 
   useEffect(
     () =>

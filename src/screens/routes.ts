@@ -9,6 +9,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CatchDraft } from '../features/catches/form/catchDraft';
 import type { SpotPin } from '../features/spots/spotRepository';
 import type { SpotDraft } from '../features/spots/useMarkSpot';
 import type { TideReminder } from '../features/tides/reminders/reminderRepository';
@@ -25,6 +26,10 @@ export type StackParamList = {
   FirstRun: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
   AnchorWatch: undefined;
+  CatchDetail: { catchId: string };
+  CatchForm: { draft: CatchDraft; isRestored?: boolean };
+  Insights: undefined;
+  KnownSpecies: undefined;
   Settings: undefined;
   SpotForm: { draft: SpotDraft };
   Station: { stationId: string };

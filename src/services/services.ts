@@ -1,10 +1,15 @@
 import type { AlarmService, BatteryService } from './alarm';
+import type { DatePickerProps } from './datePicker';
+import type { FileService } from './files';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PhotoService, SpeciesClassifier } from './photos';
 import type { KeyValueService, SqliteService } from './storage';
 import type { AppStateService, SystemService } from './system';
+import type { ComponentType } from 'react';
+
 import { createRequiredContext } from '../lib/requiredContext';
 
 /** Everything that touches the device or the network. An entry point creates it. */
@@ -12,11 +17,15 @@ export interface Services {
   alarm: AlarmService;
   appState: AppStateService;
   battery: BatteryService;
+  classifier: SpeciesClassifier;
+  DatePicker: ComponentType<DatePickerProps>;
+  files: FileService;
   keyValue: KeyValueService;
   location: LocationService;
   map: MapService;
   network: NetworkService;
   notifications: NotificationService;
+  photos: PhotoService;
   sqlite: SqliteService;
   system: SystemService;
 }

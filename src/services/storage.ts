@@ -10,4 +10,5 @@ export interface SqliteService {
 export interface KeyValueService {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
 }

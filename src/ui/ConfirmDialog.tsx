@@ -23,6 +23,25 @@ const [ConfirmContext, useConfirm] =
   createRequiredContext<(confirmation: Confirmation) => void>('ConfirmContext');
 export { useConfirm };
 
+export interface Deletion {
+  label: string;
+  recordName: string;
+  /** Says what is lost. */
+  message: string;
+  onConfirm: () => void;
+}
+
+export function useConfirmDeletion(): (deletion: Deletion) => void {
+  const confirm = useConfirm();
+  return ({ label, recordName, message, onConfirm }) =>
+    confirm({
+      title: t('common.deleteTitle', { name: recordName }),
+      message,
+      action: { label, onPress: onConfirm },
+      isDestructive: true,
+    });
+}
+
 interface ConfirmDialogProps extends Confirmation {
   onClose: () => void;
 }

@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
+import { radius } from '../theme/tokens';
 import { Column } from './Layout';
 import { type ColorName, type Tone, tones, useColors } from '../theme/theme';
 
@@ -29,7 +30,12 @@ export function IconTile({ name, tone = 'primary', size = 40 }: IconTileProps): 
     <Column
       align="center"
       justify="center"
-      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size > 64 ? radius.sheet : radius.input,
+        backgroundColor,
+      }}
     >
       <Icon name={name} color={tones[tone].foreground} size={size * 0.55} />
     </Column>

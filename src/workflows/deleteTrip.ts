@@ -1,31 +1,66 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useDatabase } from '../db/database';
+import { deleteTripCatches } from '../features/catches/catchRepository';
+import { deletePhotos } from '../features/catches/photoFiles';
+import { CATCHES_KEY } from '../features/catches/useCatches';
 import { SPOTS_KEY } from '../features/spots/useSpots';
 import { deleteTrip, type Trip } from '../features/trips/tripRepository';
 import { TRIPS_KEY } from '../features/trips/useTrips';
 import { t } from '../i18n/translate';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { useToast } from '../ui/Toast';
+import { type Runtime, useRuntime } from './runtime';
 
-export function useConfirmDeleteTrip(onDeleted: () => void): (trip: Trip) => void {
-  const database = useDatabase();
+interface TripDeletion {
+  tripId: string;
+  deletesCatches: boolean;
+}
+
+export async function deleteTripFromLog(
+  { database, failures, services }: Runtime,
+  { tripId, deletesCatches }: TripDeletion,
+): Promise<void> {
+  const photoPaths = await database.write(async (session) => {
+    const paths = deletesCatches ? await deleteTripCatches(session, tripId) : [];
+    await deleteTrip(session, tripId);
+    return paths;
+  });
+  await deletePhotos(services.files, failures, photoPaths);
+}
+
+export function useConfirmDeleteTrip(
+  onDeleted: () => void,
+): (trip: Trip, catchCount: number) => void {
+  const runtime = useRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
   const { mutate } = useMutation({
-    mutationFn: (tripId: string) => database.write((session) => deleteTrip(session, tripId)),
-    meta: { failureTitle: t('trips.deleteFailed'), invalidates: [TRIPS_KEY, SPOTS_KEY] },
+    mutationFn: (deletion: TripDeletion) => deleteTripFromLog(runtime, deletion),
+    meta: {
+      failureTitle: t('trips.deleteFailed'),
+      invalidates: [TRIPS_KEY, SPOTS_KEY, CATCHES_KEY],
+    },
     onSuccess() {
       showToast(t('trips.deleted'));
       onDeleted();
     },
   });
 
-  return ({ id, name }) =>
+  return ({ id: tripId, name }, count) =>
     confirm({
       title: t('common.deleteTitle', { name }),
       message: t('trips.deleteMessage'),
-      action: { label: t('trips.delete'), onPress: () => mutate(id) },
       isDestructive: true,
+      action: {
+        label: t(count > 0 ? 'trips.deleteWithCatches' : 'trips.delete', { count }),
+        onPress: () => mutate({ tripId, deletesCatches: count > 0 }),
+      },
+      alternativeAction:
+        count > 0
+          ? {
+              label: t('trips.deleteKeepCatches', { count }),
+              onPress: () => mutate({ tripId, deletesCatches: false }),
+            }
+          : undefined,
     });
 }

@@ -1,3 +1,6 @@
+import { createEmptyCatch } from '../../src/features/catches/catchRecord';
+import { saveCatch } from '../../src/features/catches/catchRepository';
+import { storePhoto } from '../../src/features/catches/photoFiles';
 import { HARBOR } from './fixes';
 
 export function createSpot(overrides = {}) {
@@ -12,4 +15,19 @@ export function createSpot(overrides = {}) {
     ...HARBOR,
     ...overrides,
   };
+}
+
+export function createCatch({ caughtAtMs = Date.now(), ...overrides } = {}) {
+  return { ...createEmptyCatch(crypto.randomUUID(), caughtAtMs), species: 'Tautog', ...overrides };
+}
+
+export async function addCatch(runtime, overrides = {}) {
+  const record = createCatch(overrides);
+  await runtime.database.write((session) => saveCatch(session, record));
+  return record;
+}
+
+export async function addCatchWithPhoto(runtime, overrides = {}) {
+  const photoPath = await storePhoto(runtime.services, await runtime.services.photos.pickPhoto());
+  return addCatch(runtime, { photoPath, ...overrides });
 }

@@ -1,8 +1,10 @@
 import { createFakeAlarm, createFakeBattery, type FakeAlarm, type FakeBattery } from './fakeAlarm';
 import { createFakeAppState, type FakeAppState } from './fakeAppState';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 import { createFaultySqlite, type FaultySqlite } from './faultySqlite';
 import type { SqliteService } from '../../src/services/storage';
@@ -12,21 +14,26 @@ export interface FakeDevice {
   alarm: FakeAlarm;
   appState: FakeAppState;
   battery: FakeBattery;
+  files: FakeFiles;
   location: FakeLocation;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  photos: FakePhotos;
   sqlite: FaultySqlite;
   system: FakeSystem;
 }
 
 export function createFakeDevice(sqlite: SqliteService): FakeDevice {
+  const files = createFakeFiles();
   return {
     alarm: createFakeAlarm(),
     appState: createFakeAppState(),
     battery: createFakeBattery(),
+    files,
     location: createFakeLocation(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    photos: createFakePhotos(files),
     sqlite: createFaultySqlite(sqlite),
     system: createFakeSystem(),
   };

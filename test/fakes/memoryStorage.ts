@@ -17,6 +17,7 @@ export function createMemoryKeyValue(): KeyValueService {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
+    removeItem: async (key) => void items.delete(key),
     setItem: async (key, value) => void items.set(key, value),
   };
 }

@@ -3,6 +3,36 @@ CREATE TABLE `anchor_watches` (
 	`state` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `catches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trip_id` text,
+	`waypoint_id` text,
+	`species` text NOT NULL,
+	`suggested_species` text NOT NULL,
+	`photo_path` text,
+	`length_m` real,
+	`weight_kg` real,
+	`is_released` integer NOT NULL,
+	`lat` real,
+	`lon` real,
+	`caught_at_ms` integer NOT NULL,
+	`local_hour` integer NOT NULL,
+	`tide_station_id` text,
+	`tide_height_m` real,
+	`tide_trend` text,
+	`is_tide_estimated` integer NOT NULL,
+	`edited_parts` text NOT NULL,
+	`is_demo` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`waypoint_id`) REFERENCES `waypoints`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `catches_by_time` ON `catches` (`caught_at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `catches_by_species` ON `catches` (`species`);--> statement-breakpoint
+CREATE INDEX `catches_by_trip` ON `catches` (`trip_id`);--> statement-breakpoint
+CREATE INDEX `catches_by_waypoint` ON `catches` (`waypoint_id`);--> statement-breakpoint
 CREATE TABLE `favourite_stations` (
 	`station_id` text PRIMARY KEY NOT NULL,
 	`added_at_ms` integer NOT NULL,
@@ -56,7 +86,7 @@ CREATE TABLE `track_points` (
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `track_points_by_trip` ON `track_points` (`trip_id`);--> statement-breakpoint
+CREATE INDEX `track_points_by_trip` ON `track_points` (`trip_id`,`timestamp_ms`);--> statement-breakpoint
 CREATE TABLE `trip_routes` (
 	`trip_id` text PRIMARY KEY NOT NULL,
 	`route` text NOT NULL,

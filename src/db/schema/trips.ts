@@ -57,5 +57,5 @@ export const trackPoints = sqliteTable(
     speedMs: real(),
     headingDeg: real(),
   },
-  (table) => [index('track_points_by_trip').on(table.tripId)],
+  (table) => [index('track_points_by_trip').on(table.tripId, table.timestampMs)],
 );

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type Register, useMutation } from '@tanstack/react-query';
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
@@ -19,6 +19,8 @@ type SaveFormOptions<Input extends FieldValues, Output> = Register['mutationMeta
   successMessage: string;
   /** Treats the form as edited even when its fields are not. */
   hasOtherChanges?: boolean;
+  /** Called with the fields when the screen closes, whether they were saved or discarded. */
+  onLeave?: (fields: Input) => void;
 };
 
 export interface SaveForm<Input extends FieldValues> {
@@ -36,6 +38,7 @@ export function useSaveForm<Input extends FieldValues, Output>({
   saveValues,
   successMessage,
   hasOtherChanges = false,
+  onLeave,
   failureTitle,
   invalidates,
 }: SaveFormOptions<Input, Output>): SaveForm<Input> {
@@ -62,10 +65,26 @@ export function useSaveForm<Input extends FieldValues, Output>({
     confirm({
       title: t('forms.discardTitle'),
       message: t('forms.discardMessage'),
-      action: { label: t('forms.discard'), onPress: () => navigation.dispatch(data.action) },
+      action: {
+        label: t('forms.discard'),
+        onPress() {
+          onLeave?.(form.getValues());
+          navigation.dispatch(data.action);
+        },
+      },
       isDestructive: true,
       cancelLabel: t('forms.keepEditing'),
     }),
+  );
+
+  // Runs after the listener of usePreventRemove. A confirmed discard emits no second event.
+  const notifyLeave = useEffectEvent(() => onLeave?.(form.getValues()));
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!event.defaultPrevented) notifyLeave();
+      }),
+    [navigation],
   );
 
   useEffect(() => {

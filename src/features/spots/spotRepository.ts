@@ -1,10 +1,17 @@
+import { sort } from 'd3-array';
 import { and, between, desc, eq, gte, lte, or, type SQL } from 'drizzle-orm';
 
 import type { Session } from '../../db/database';
 import { matchOlderRows, matchSearchQuery, PAGE_SIZE, type PageCursor } from '../../db/listQuery';
 import { waypoints } from '../../db/schema/waypoints';
 import { t } from '../../i18n/translate';
-import { type Bounds, unwrapLongitude } from '../../lib/geo';
+import {
+  type Bounds,
+  getBoundsAround,
+  getDistanceM,
+  type Position,
+  unwrapLongitude,
+} from '../../lib/geo';
 import { toSearchText } from '../../lib/searchText';
 
 type SpotRow = typeof waypoints.$inferSelect;
@@ -72,6 +79,19 @@ export function listSpotPins(
     .select({ id, name, category, lat, lon })
     .from(waypoints)
     .where(and(between(lat, south, north), matchLongitudes(west, east)));
+}
+
+/** Returns the spots within `radiusM` of `center`, nearest first. */
+export async function listNearbySpots(
+  session: Session,
+  center: Position,
+  radiusM: number,
+): Promise<SpotPin[]> {
+  const pins = await listSpotPins(session, getBoundsAround(center, radiusM));
+  return sort(
+    pins.filter((pin) => getDistanceM(center, pin) <= radiusM),
+    (pin) => getDistanceM(center, pin),
+  );
 }
 
 /** `west` and `east` can lie beyond ±180° when the range crosses the antimeridian. */

@@ -1,4 +1,5 @@
 import { anchor } from './anchor';
+import { catches, insights } from './catches';
 import { common, errors, forms, instruments, tabs, time, units } from './common';
 import { location, map } from './location';
 import { boat, firstRun, logbook, settings, today } from './screens';
@@ -9,10 +10,12 @@ import { trips } from './trips';
 export const en = {
   anchor,
   boat,
+  catches,
   common,
   errors,
   firstRun,
   forms,
+  insights,
   instruments,
   location,
   logbook,

@@ -11,7 +11,7 @@ export const firstRun = {
 export const today = { openMap: 'Open map' };
 
 export const logbook = {
-  sections: { trips: 'Trips', spots: 'Spots' },
+  sections: { trips: 'Trips', catches: 'Catches', spots: 'Spots' },
   goToToday: 'Go to Today',
   noMatchesTitle: 'No matches',
   noMatchesMessage: 'Nothing here matches “%{query}”. Try fewer words.',

@@ -36,6 +36,11 @@ export const trips = {
   saveFailed: 'Couldn’t save the trip',
   delete: 'Delete trip',
   deleteMessage: 'Its route and notes will be gone for good. Its waypoints stay in Spots.',
+  deleteWithCatches: {
+    one: 'Delete trip and its catch',
+    other: 'Delete trip and %{count} catches',
+  },
+  deleteKeepCatches: { one: 'Delete trip, keep the catch', other: 'Delete trip, keep the catches' },
   deleted: 'Trip deleted',
   deleteFailed: 'Couldn’t delete the trip',
   search: 'Search trips',

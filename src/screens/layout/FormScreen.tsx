@@ -3,16 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScreenScroll, StackScreen } from './Screen';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/ConfirmDialog';
+import { type Deletion, useConfirmDeletion } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';
-
-interface Deletion {
-  label: string;
-  recordName: string;
-  /** Says what is lost. */
-  message: string;
-  onConfirm: () => void;
-}
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
@@ -22,25 +14,6 @@ interface FormScreenProps extends PropsWithChildren {
   deletion?: Deletion | false;
 }
 
-function DeleteButton({ label, recordName, message, onConfirm }: Deletion): ReactElement {
-  const confirm = useConfirm();
-  return (
-    <IconButton
-      label={label}
-      icon="trash-can-outline"
-      color="error"
-      onPress={() =>
-        confirm({
-          title: t('common.deleteTitle', { name: recordName }),
-          message,
-          action: { label, onPress: onConfirm },
-          isDestructive: true,
-        })
-      }
-    />
-  );
-}
-
 export function FormScreen({
   title,
   saveLabel,
@@ -48,11 +21,21 @@ export function FormScreen({
   deletion,
   children,
 }: FormScreenProps): ReactElement {
+  const confirmDeletion = useConfirmDeletion();
   return (
     <StackScreen
       isForm
       title={title}
-      actions={deletion && <DeleteButton {...deletion} />}
+      actions={
+        deletion && (
+          <IconButton
+            label={deletion.label}
+            icon="trash-can-outline"
+            color="error"
+            onPress={() => confirmDeletion(deletion)}
+          />
+        )
+      }
       footer={
         <Button
           isLarge

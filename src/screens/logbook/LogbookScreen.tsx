@@ -1,23 +1,36 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SpotList, useAddSpot } from './SpotList';
-import { TripList } from './TripList';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabScreen } from '../layout/Screen';
+import type { TabScreenProps } from '../routes';
+import { useAddCatchAction } from '../useAddCatchAction';
+import { CatchList } from './CatchList';
+import { SpotList, useAddSpot } from './SpotList';
+import { TripList } from './TripList';
 
-const SECTIONS = ['trips', 'spots'] as const;
+const SECTIONS = ['trips', 'catches', 'spots'] as const;
 
-export function LogbookScreen(): ReactElement {
+export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('trips');
-  const addSpot = useAddSpot();
+  const addAction = { trips: null, catches: useAddCatchAction(), spots: useAddSpot() }[section];
   return (
     <TabScreen
       title={t('tabs.Logbook')}
-      actions={section === 'spots' && <IconButton icon="plus" color="primary" {...addSpot} />}
+      actions={
+        <>
+          {addAction && <IconButton icon="plus" color="primary" {...addAction} />}
+          <IconButton
+            icon="chart-box-outline"
+            color="primary"
+            label={t('insights.title')}
+            onPress={() => navigation.navigate('Insights')}
+          />
+        </>
+      }
     >
       <View style={styles.sections}>
         <SegmentedControl
@@ -30,6 +43,7 @@ export function LogbookScreen(): ReactElement {
         />
       </View>
       {section === 'trips' && <TripList />}
+      {section === 'catches' && <CatchList />}
       {section === 'spots' && <SpotList />}
     </TabScreen>
   );

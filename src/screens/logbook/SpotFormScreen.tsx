@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { CurrentPositionButton } from '../../features/location/CurrentPositionButton';
+import { getPositionInputProps } from '../../features/location/positionInput';
 import { CATEGORY_STYLES, SPOT_CATEGORIES } from '../../features/spots/spotCategories';
 import { useSpotForm } from '../../features/spots/useSpotForm';
 import { useDeleteSpot } from '../../features/spots/useSpots';
@@ -59,21 +59,12 @@ export function SpotFormScreen({ navigation, route }: StackScreenProps<'SpotForm
       <FormTextField
         control={control}
         name="position"
-        label={t('forms.position')}
-        hint={t('forms.positionHint')}
-        placeholder={t('forms.positionPlaceholder')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        trailing={
-          <CurrentPositionButton
-            onPosition={(position) =>
-              setValue('position', formatPosition(position), {
-                shouldDirty: true,
-                shouldValidate: true,
-              })
-            }
-          />
-        }
+        {...getPositionInputProps((position) =>
+          setValue('position', formatPosition(position), {
+            shouldDirty: true,
+            shouldValidate: true,
+          }),
+        )}
       />
       <FormTextField
         control={control}

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useTripCatches } from '../../features/catches/useCatches';
+import { createCatchMarkers } from '../../features/catches/views/catchMarkers';
+import { CatchRow } from '../../features/catches/views/CatchRow';
 import { createSpotMarker } from '../../features/spots/spotMarkers';
 import type { Spot } from '../../features/spots/spotRepository';
 import { SpotRow } from '../../features/spots/SpotRow';
@@ -20,6 +23,7 @@ import { Caption, Text } from '../../ui/Text';
 import { useConfirmDeleteTrip } from '../../workflows/deleteTrip';
 import { DetailScreen, PendingRecordScreen } from '../layout/DetailScreen';
 import type { StackScreenProps } from '../routes';
+import { useAddCatchAction } from '../useAddCatchAction';
 
 export function TripDetailScreen({
   navigation,
@@ -28,12 +32,18 @@ export function TripDetailScreen({
   const { tripId } = route.params;
   const trip = useTrip(tripId);
   const spots = useTripSpots(tripId);
+  const catches = useTripCatches(tripId);
+  const addCatchAction = useAddCatchAction(trip ?? undefined);
   const confirmDeleteTrip = useConfirmDeleteTrip(() => {
     if (navigation.isFocused()) navigation.goBack();
   });
-  if (!trip || !spots)
+  if (!trip || !spots || !catches)
     return <PendingRecordScreen title={t('trips.title')} isMissing={trip === null} />;
   const { name, startedAtMs, endedAtMs } = trip;
+
+  function openCatch(catchId: string): void {
+    navigation.navigate('CatchDetail', { catchId });
+  }
 
   function editSpot(spot: Spot): void {
     navigation.navigate('SpotForm', { draft: toSpotDraft(spot) });
@@ -44,7 +54,10 @@ export function TripDetailScreen({
       cover={
         <RouteMap
           route={trip.route}
-          markers={spots.map((spot) => createSpotMarker(spot, () => editSpot(spot)))}
+          markers={[
+            ...spots.map((spot) => createSpotMarker(spot, () => editSpot(spot))),
+            ...createCatchMarkers(catches, openCatch),
+          ]}
         />
       }
       actions={
@@ -64,6 +77,16 @@ export function TripDetailScreen({
       </Column>
       <TripStatistics trip={trip} />
       <TripNotes key={tripId} trip={trip} />
+      <SectionHeader isProminent title={t('catches.title')} action={addCatchAction} />
+      {catches.length === 0 ? (
+        <Caption>{t('catches.noneOnTrip')}</Caption>
+      ) : (
+        <ListCard>
+          {catches.map((record) => (
+            <CatchRow key={record.id} record={record} onPress={() => openCatch(record.id)} />
+          ))}
+        </ListCard>
+      )}
       <SectionHeader isProminent title={t('spots.waypoints')} />
       {spots.length === 0 ? (
         <Caption>{t('spots.noneOnTrip')}</Caption>
@@ -78,7 +101,7 @@ export function TripDetailScreen({
         variant="danger"
         icon="trash-can-outline"
         label={t('trips.delete')}
-        onPress={() => confirmDeleteTrip(trip)}
+        onPress={() => confirmDeleteTrip(trip, catches.length)}
       />
     </DetailScreen>
   );

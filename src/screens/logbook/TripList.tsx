@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useTripCatchCount } from '../../features/catches/useCatches';
 import { useSetting } from '../../features/settings/settingsStore';
 import { TripRow } from '../../features/trips/TripRow';
 import { useTripList, useTripTotals } from '../../features/trips/useTrips';
@@ -8,6 +9,7 @@ import { formatDate } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { TimeRange } from '../../lib/time';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { StatusChip } from '../../ui/StatusChip';
 import { useStackNavigation } from '../routes';
 import { SearchableList } from './SearchableList';
 
@@ -25,6 +27,13 @@ function MonthHeader({ month, query }: { month: TimeRange; query: string }): Rea
   );
 }
 
+function CatchCountChip({ tripId }: { tripId: string }): ReactElement | null {
+  const catchCount = useTripCatchCount(tripId);
+  return catchCount > 0 ? (
+    <StatusChip icon="fish" tone="accent" label={String(catchCount)} />
+  ) : null;
+}
+
 export function TripList(): ReactElement {
   const navigation = useStackNavigation();
   const list = useTripList();
@@ -36,6 +45,7 @@ export function TripList(): ReactElement {
       renderRow={(trip) => (
         <TripRow
           trip={trip}
+          trailing={<CatchCountChip tripId={trip.id} />}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
       )}

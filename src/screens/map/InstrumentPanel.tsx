@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTripCatchCount } from '../../features/catches/useCatches';
 import { HeadingInstrument, SpeedInstrument } from '../../features/location/MotionInstruments';
 import { useFreshFix } from '../../features/location/useLocation';
 import { MapPanel } from '../../features/map/MapPanel';
@@ -9,14 +10,17 @@ import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { TripControls } from '../../features/trips/TripControls';
 import { TripDistanceInstrument, TripTimerInstrument } from '../../features/trips/TripInstruments';
 import { useStartTrip } from '../../features/trips/useTrips';
+import { formatCount } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
 import { formatPosition } from '../../lib/coordinates';
 import { useColors } from '../../theme/theme';
 import { Button } from '../../ui/Button';
+import { Instrument } from '../../ui/Instrument';
 import { Column, Row, useIsCompactLayout } from '../../ui/Layout';
 import { Caption, Text } from '../../ui/Text';
 import { useKeepAwake } from '../../ui/useKeepAwake';
 import { useStackNavigation } from '../routes';
+import { useAddCatchAction } from '../useAddCatchAction';
 
 function PositionReadout(): ReactElement {
   const fix = useFreshFix();
@@ -33,6 +37,8 @@ function PositionReadout(): ReactElement {
 export function InstrumentPanel({ onMarkSpot }: { onMarkSpot: () => void }): ReactElement {
   const navigation = useStackNavigation();
   const status = useActiveTrip((trip) => trip.status);
+  const catchCount = useTripCatchCount(useActiveTrip((trip) => trip.id) ?? '');
+  const addCatchAction = useAddCatchAction();
   const startTrip = useStartTrip();
   const isCompact = useIsCompactLayout();
   useKeepAwake(useIsFocused() && status === 'active');
@@ -50,16 +56,22 @@ export function InstrumentPanel({ onMarkSpot }: { onMarkSpot: () => void }): Rea
         >
           <SpeedInstrument size={isCompact ? 'figureLarge' : 'figureHero'} hasUnitInLabel />
         </View>
-        <Column fill gap="xs">
-          <Row gap="sm">
-            <HeadingInstrument fill />
-            {hasTrip && <TripDistanceInstrument fill />}
-          </Row>
-          {hasTrip ? <TripTimerInstrument /> : <PositionReadout />}
-        </Column>
+        <Row fill justify="space-between" gap="xs">
+          <Column gap="xs">
+            <HeadingInstrument />
+            {hasTrip ? <TripTimerInstrument /> : <PositionReadout />}
+          </Column>
+          {hasTrip && (
+            <Column gap="xs">
+              <TripDistanceInstrument />
+              <Instrument label={t('catches.title')} quantity={formatCount(catchCount)} />
+            </Column>
+          )}
+        </Row>
       </Row>
       <Column gap="sm">
         <Row gap="sm" align="stretch">
+          {hasTrip && <Button fill isLarge icon="fish" {...addCatchAction} />}
           {!hasTrip && (
             <Button fill isLarge icon="play" label={t('trips.start')} onPress={startTrip} />
           )}

@@ -2,6 +2,9 @@ import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } 
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useAnchorCircleOverlay } from '../../features/anchor/views/AnchorMap';
+import { useTripCatches } from '../../features/catches/useCatches';
+import { createCatchMarkers } from '../../features/catches/views/catchMarkers';
 import { useLocationTracker } from '../../features/location/locationTracker';
 import { useFreshFix } from '../../features/location/useLocation';
 import { BaseMap } from '../../features/map/BaseMap';
@@ -10,11 +13,13 @@ import { createBoatMarker, createStartMarker } from '../../features/map/markers'
 import { useFollowCamera } from '../../features/map/useFollowCamera';
 import { useSpotMarkers } from '../../features/spots/spotMarkers';
 import type { SpotPin } from '../../features/spots/spotRepository';
+import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { useBreadcrumb } from '../../features/trips/routeOverlays';
 import { t } from '../../i18n/translate';
 import { type Position, toPosition } from '../../lib/geo';
 import { radius, spacing } from '../../theme/tokens';
 import { Column } from '../../ui/Layout';
+import { useStackNavigation } from '../routes';
 
 interface UnderwayMapProps extends PropsWithChildren {
   selectedSpot: SpotPin | undefined;
@@ -29,6 +34,9 @@ export function UnderwayMap({
   onLongPress,
   children,
 }: UnderwayMapProps): ReactElement {
+  const navigation = useStackNavigation();
+  const catches = useTripCatches(useActiveTrip((trip) => trip.id));
+  const anchorOverlay = useAnchorCircleOverlay();
   const freshFix = useFreshFix();
   const latestFix = useStore(useLocationTracker(), (state) => state.latestFix);
   const follow = useFollowCamera(latestFix);
@@ -43,10 +51,13 @@ export function UnderwayMap({
   return (
     <Column fill>
       <BaseMap
-        overlays={overlays}
+        overlays={[anchorOverlay, ...overlays]}
         markers={[
           ...(start ? [createStartMarker(toPosition(start))] : []),
           ...spotMarkers,
+          ...createCatchMarkers(catches ?? [], (catchId) =>
+            navigation.navigate('CatchDetail', { catchId }),
+          ),
           ...(freshFix ? [createBoatMarker(freshFix)] : []),
         ]}
         camera={follow.camera}

@@ -21,6 +21,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { ScreenScroll, TabScreen } from '../layout/Screen';
 import type { TabScreenProps } from '../routes';
+import { useAddCatchAction } from '../useAddCatchAction';
 
 export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
   useLocationUpdates();
@@ -29,6 +30,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   const stationId = useTodayStationId();
   const tides = useStationTides(stationId);
   const startTrip = useStartTrip(() => navigation.navigate('Map'));
+  const addCatchAction = useAddCatchAction();
   const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
 
   return (
@@ -63,6 +65,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
           onPress={startTrip}
         />
         <Row gap="md" align="stretch">
+          <ActionTile icon="fish" tone="accent" {...addCatchAction} />
           <ActionTile icon="map-marker-plus" label={t('spots.mark')} onPress={markSpot} />
           <ActionTile
             icon="map-outline"

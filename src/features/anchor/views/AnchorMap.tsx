@@ -43,6 +43,14 @@ function createCircleOverlay(anchor: Position | null, radiusM: number, color: st
   };
 }
 
+/** The circle of the active watch, for the main map. */
+export function useAnchorCircleOverlay(): MapOverlay {
+  const anchor = useAnchorWatch((watch) => watch.anchor);
+  const radiusM = useAnchorWatch((watch) => watch.radiusM) ?? 0;
+  const color = useColors()[useAnchorWatch(isBoatOutside) ? 'error' : 'success'];
+  return useMemo(() => createCircleOverlay(anchor, radiusM, color), [anchor, radiusM, color]);
+}
+
 function createLineOverlay(
   id: string,
   positions: Position[],

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { InputProps } from '../../ui/Input';
 import { useGetCurrentPosition, useGpsStatus, useLocationUpdates } from './useLocation';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';
 import { IconButton } from '../../ui/IconButton';
 
-/** The button inside a position field. It is enabled while the GPS is Ready. */
-export function CurrentPositionButton({
+function CurrentPositionButton({
   onPosition,
 }: {
   onPosition: (position: Position) => void;
@@ -25,4 +25,18 @@ export function CurrentPositionButton({
       }}
     />
   );
+}
+
+/** The props of a text field for a position, with a button that takes the current one. */
+export function getPositionInputProps(
+  onCurrentPosition: (position: Position) => void,
+): InputProps & { hint: string } {
+  return {
+    label: t('forms.position'),
+    hint: t('forms.positionHint'),
+    placeholder: t('forms.positionPlaceholder'),
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    trailing: <CurrentPositionButton onPosition={onCurrentPosition} />,
+  };
 }

@@ -1,0 +1,39 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileService } from '../services/files';
+
+export const files: FileService = {
+  getUri: (path) => new File(Paths.document, path).uri,
+  exists: (path) => new File(Paths.document, path).exists,
+  openReader(uri) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      sizeBytes: file.size,
+      read: (maxLength) => handle.readBytes(maxLength),
+      close: () => handle.close(),
+    };
+  },
+  createWriter(path) {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true, overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+  },
+  async moveFile(uri, path) {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(uri).move(destination, { overwrite: true });
+  },
+  deletePath(path) {
+    const uri = Paths.join(Paths.document, path);
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+  deleteTemporaryFile(uri) {
+    // A file outside the cache is the user's original.
+    const file = new File(uri);
+    if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  },
+  getFreeBytes: () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { formatDate, formatTime } from '../i18n/formatTime';
+import { t } from '../i18n/translate';
+import type { DatePickerProps } from '../services/datePicker';
+import { useServices } from '../services/services';
+import { radius, spacing } from '../theme/tokens';
+import { useCardStyle } from './Card';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'mode' | 'onChange'> {
+  valueMs: number | null;
+  placeholder?: string;
+  /** Makes the field optional. */
+  onClear?: () => void;
+}
+
+export function DateField({
+  mode,
+  valueMs,
+  placeholder,
+  onChange,
+  onClear,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const { DatePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label } = fieldProps;
+  const valueText =
+    valueMs !== null &&
+    (mode === 'date' ? formatDate(valueMs, 'shortWithYear') : formatTime(valueMs).text);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    // The iOS picker reports only changes, so an empty field takes the date that it opens on.
+    if (valueMs === null) onChange(Date.now());
+    setIsOpen(valueMs === null || !isOpen);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <Row style={[useCardStyle(), styles.box]}>
+        <Touchable
+          label={valueText ? `${label}, ${valueText}` : label}
+          aria-expanded={isOpen}
+          onPress={togglePicker}
+          style={styles.value}
+        >
+          <Icon
+            name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+            color="onSurfaceVariant"
+          />
+          <Text variant="input" color={valueText ? 'onSurface' : 'onSurfaceVariant'}>
+            {valueText || (placeholder ?? t('common.optional'))}
+          </Text>
+        </Touchable>
+        {onClear && valueText && (
+          <IconButton
+            label={t('common.clear', { label })}
+            icon="close"
+            color="onSurfaceVariant"
+            onPress={onClear}
+          />
+        )}
+      </Row>
+      {isOpen && valueMs !== null && (
+        <DatePicker
+          mode={mode}
+          valueMs={valueMs}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { borderRadius: radius.input },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+  },
+});
