@@ -21,8 +21,11 @@ export function matchOlderRows(
   timeColumn: Column,
   idColumn: Column,
   cursor: PageCursor | null,
+  toColumnValue: (timeMs: number) => number | string = Number,
 ): SQL | undefined {
-  return cursor ? sql`(${timeColumn}, ${idColumn}) < (${cursor.timeMs}, ${cursor.id})` : undefined;
+  return cursor
+    ? sql`(${timeColumn}, ${idColumn}) < (${toColumnValue(cursor.timeMs)}, ${cursor.id})`
+    : undefined;
 }
 
 /** A null `range` matches every row. */

@@ -15,6 +15,7 @@ export interface Quantity {
 }
 
 const UNKNOWN_VALUE = '—';
+const TRAILING_ZEROS = /\.?0+$/;
 const SHORT_RANGE_M = 300;
 
 export function createQuantity(value: string, unit = ''): Quantity {
@@ -25,7 +26,7 @@ export function createQuantity(value: string, unit = ''): Quantity {
 function formatNumber(value: number, decimalCount: number): string {
   const digits = Math.abs(value).toFixed(decimalCount);
   const sign = value < 0 && Number(digits) !== 0 ? '−' : '';
-  return sign + digits.replace(/\B(?=(\d{3})+$)/g, ',');
+  return sign + digits.replace(/\B(?=(\d{3})+(\.|$))/g, ',');
 }
 
 function formatSiValue(siValue: number | null, unit: Unit, decimalCount: number): Quantity {
@@ -51,7 +52,23 @@ export function formatLength(lengthM: number | null, unit: LengthUnit): Quantity
 /** Formats a value that the user typed, with up to two decimals and no trailing zeros. */
 export function formatMeasurement(siValue: number | null, unit: Unit): Quantity {
   const { value, unit: symbol } = formatSiValue(siValue, unit, 2);
-  return createQuantity(value.replace(/\.?0+$/, ''), symbol);
+  return createQuantity(value.replace(TRAILING_ZEROS, ''), symbol);
+}
+
+export function formatEngineHours(hours: number | null): Quantity {
+  return createQuantity(
+    hours === null ? UNKNOWN_VALUE : formatNumber(hours, 1).replace(TRAILING_ZEROS, ''),
+    t('time.hourUnit'),
+  );
+}
+
+export function formatCost(cost: number): string {
+  return t('units.currency') + formatNumber(cost, Number.isInteger(cost) ? 0 : 2);
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes >= 1e9) return `${formatNumber(sizeBytes / 1e9, 1)} GB`;
+  return `${formatNumber(sizeBytes / 1e6, sizeBytes < 1e7 ? 1 : 0)} MB`;
 }
 
 export function formatCount(count: number): Quantity {

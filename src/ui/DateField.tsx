@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { formatDate, formatTime } from '../i18n/formatTime';
 import { t } from '../i18n/translate';
+import { fromCalendarDate, toCalendarDate } from '../lib/calendarDate';
 import type { DatePickerProps } from '../services/datePicker';
 import { useServices } from '../services/services';
 import { radius, spacing } from '../theme/tokens';
@@ -78,6 +79,31 @@ export function DateField({
         />
       )}
     </Field>
+  );
+}
+
+interface CalendarDateFieldProps extends FieldProps {
+  /** YYYY-MM-DD */
+  value: string | null;
+  placeholder?: string;
+  isOptional?: boolean;
+  onChange: (value: string | null) => void;
+}
+
+export function CalendarDateField({
+  value,
+  isOptional,
+  onChange,
+  ...props
+}: CalendarDateFieldProps): ReactElement {
+  return (
+    <DateField
+      {...props}
+      mode="date"
+      valueMs={value === null ? null : fromCalendarDate(value)}
+      onChange={(valueMs) => onChange(toCalendarDate(valueMs))}
+      onClear={isOptional ? () => onChange(null) : undefined}
+    />
   );
 }
 

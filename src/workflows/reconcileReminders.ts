@@ -1,5 +1,14 @@
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
+import {
+  listMaintenanceNotifications,
+  MAINTENANCE_NOTIFICATION_PREFIX,
+} from '../features/maintenance/dueRules';
+import {
+  listOpenTasks,
+  type OpenTask,
+  updateMaintenanceEntry,
+} from '../features/maintenance/maintenanceRepository';
 import { findStationTides } from '../features/tides/data/tideRepository';
 import {
   listReminders,
@@ -12,12 +21,15 @@ import {
 } from '../features/tides/reminders/tideNotifications';
 import { FAVOURITES_KEY } from '../features/tides/useTides';
 import { t } from '../i18n/translate';
+import { toCalendarDate } from '../lib/calendarDate';
 import { SECOND_MS } from '../lib/time';
 import type { NotificationService, ScheduledNotification } from '../services/notifications';
 import type { Runtime } from './runtime';
 
 /** iOS keeps 64 pending notifications. The remaining slots belong to the anchor watch. */
 const MAX_REMINDER_COUNT = 55;
+/** Taken first, because a week of tides would otherwise displace dates that are months away. */
+const MAX_MAINTENANCE_COUNT = 15;
 /** iOS rejects, and Android discards, a notification whose time has passed when it arrives. */
 const MIN_LEAD_MS = 5 * SECOND_MS;
 
@@ -27,7 +39,7 @@ interface TidePlan {
 }
 
 function isReminderId(id: string): boolean {
-  return getNotificationStationId(id) !== null;
+  return getNotificationStationId(id) !== null || id.startsWith(MAINTENANCE_NOTIFICATION_PREFIX);
 }
 
 /** Returns the earliest `maxCount` notifications with distinct IDs. */
@@ -99,21 +111,42 @@ async function recordTidePlans(
   }
 }
 
+async function recordTaskReminders(
+  { database }: Runtime,
+  tasks: OpenTask[],
+  scheduledIds: string[],
+): Promise<void> {
+  for (const task of tasks) {
+    const reminderId =
+      scheduledIds.find((id) => id === MAINTENANCE_NOTIFICATION_PREFIX + task.id) ?? null;
+    if (reminderId === task.reminderId) continue;
+    await database.write((session) => updateMaintenanceEntry(session, task.id, { reminderId }));
+  }
+}
+
 /** Derives the expected reminders from the database and makes the scheduled ones match them. */
 export function reconcileReminders(runtime: Runtime): Promise<void> {
-  const { services, failures, queryClient, enqueueReconciliation } = runtime;
+  const { services, database, failures, queryClient, enqueueReconciliation } = runtime;
   return runWithBanner(failures, t('reminders.scheduleFailed'), () =>
     enqueueReconciliation(async () => {
       const { isGranted } = await services.notifications.getAccess();
       const tidePlans = await planTideReminders(runtime, isGranted);
-      const notifications = selectEarliest(
-        tidePlans.flatMap((plan) => plan.notifications),
-        MAX_REMINDER_COUNT,
+      const tasks = await database.read(listOpenTasks);
+      const today = toCalendarDate(Date.now());
+      const taskNotifications = selectEarliest(
+        isGranted ? tasks.flatMap((task) => listMaintenanceNotifications(task, today)) : [],
+        MAX_MAINTENANCE_COUNT,
       );
+      const tideNotifications = selectEarliest(
+        tidePlans.flatMap((plan) => plan.notifications),
+        MAX_REMINDER_COUNT - taskNotifications.length,
+      );
+      const notifications = [...taskNotifications, ...tideNotifications];
 
       await syncNotifications(services.notifications, notifications);
       const scheduledIds = notifications.map(({ id }) => id);
       await recordTidePlans(runtime, tidePlans, scheduledIds, isGranted);
+      await recordTaskReminders(runtime, tasks, scheduledIds);
       invalidateQueries(queryClient, [FAVOURITES_KEY]);
     }),
   );

@@ -3,6 +3,38 @@ CREATE TABLE `anchor_watches` (
 	`state` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `boats` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`length_m` real,
+	`engine` text NOT NULL,
+	`hull_id` text NOT NULL,
+	`fuel_capacity_l` real,
+	`engine_hours` real,
+	`is_demo` integer NOT NULL,
+	`notes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `boats_one_of_each_kind` ON `boats` (`is_demo`);--> statement-breakpoint
+CREATE TABLE `maintenance_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`boat_id` text,
+	`task` text NOT NULL,
+	`done_on` text NOT NULL,
+	`engine_hours` real,
+	`cost` real,
+	`next_due_on` text,
+	`interval_hours` real,
+	`is_due_cleared` integer NOT NULL,
+	`reminder_id` text,
+	`is_demo` integer NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `maintenance_by_date` ON `maintenance_entries` (`done_on`,`id`);--> statement-breakpoint
 CREATE TABLE `catches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`trip_id` text,
@@ -33,6 +65,21 @@ CREATE INDEX `catches_by_time` ON `catches` (`caught_at_ms`,`id`);--> statement-
 CREATE INDEX `catches_by_species` ON `catches` (`species`);--> statement-breakpoint
 CREATE INDEX `catches_by_trip` ON `catches` (`trip_id`);--> statement-breakpoint
 CREATE INDEX `catches_by_waypoint` ON `catches` (`waypoint_id`);--> statement-breakpoint
+CREATE TABLE `checklist_categories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`sort_order` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `checklist_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`category_id` text NOT NULL,
+	`name` text NOT NULL,
+	`is_done` integer NOT NULL,
+	`sort_order` integer NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `checklist_categories`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `favourite_stations` (
 	`station_id` text PRIMARY KEY NOT NULL,
 	`added_at_ms` integer NOT NULL,
@@ -96,6 +143,7 @@ CREATE TABLE `trip_routes` (
 --> statement-breakpoint
 CREATE TABLE `trips` (
 	`id` text PRIMARY KEY NOT NULL,
+	`boat_id` text,
 	`name` text NOT NULL,
 	`status` text NOT NULL,
 	`started_at_ms` integer NOT NULL,
@@ -108,7 +156,8 @@ CREATE TABLE `trips` (
 	`search_text` text NOT NULL,
 	`notes` text DEFAULT '' NOT NULL,
 	`thumbnail_route` text DEFAULT '[]' NOT NULL,
-	`checkpoint` text
+	`checkpoint` text,
+	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `trips_by_start` ON `trips` (`status`,`started_at_ms`,`id`);--> statement-breakpoint

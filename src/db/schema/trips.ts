@@ -2,11 +2,13 @@ import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { Route } from '../../lib/route';
+import { boats } from './boats';
 
 export const trips = sqliteTable(
   'trips',
   {
     id: text().primaryKey(),
+    boatId: text().references(() => boats.id, { onDelete: 'set null' }),
     name: text().notNull(),
     status: text({ enum: ['active', 'paused', 'ended'] }).notNull(),
     startedAtMs: integer().notNull(),

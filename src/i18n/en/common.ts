@@ -10,6 +10,7 @@ export const common = {
   delete: 'Delete',
   deleteTitle: 'Delete “%{name}”?',
   dismiss: 'Dismiss',
+  done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
   name: 'Name',
@@ -21,6 +22,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   saved: 'Saved',
+  seeAll: 'See all',
   undo: 'Undo',
 };
 
@@ -40,6 +42,8 @@ export const errors = {
   missingTitle: 'No longer in your log',
   missingMessage: 'This entry has been deleted.',
   newerSchema: 'It was saved by a newer version of Wakeline. Update the app to open it.',
+  notEnoughSpace: 'This needs about %{required}, and only %{free} is free.',
+  offline: 'No connection.',
   openLink: 'Couldn’t open the link',
   openSettings: 'Couldn’t open your phone’s settings',
   read: 'Couldn’t read your log',
@@ -123,4 +127,5 @@ export const units = {
     m: 'Meters',
   },
   trueNorth: 'T',
+  currency: '$',
 };

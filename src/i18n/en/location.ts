@@ -7,13 +7,14 @@ export const location = {
   noPosition: 'No GPS position yet',
   serviceTitle: 'Wakeline is using the GPS',
   serviceBody: 'Recording your trip or watching your anchor.',
+  chip: 'GPS %{status}',
   status: {
-    ready: 'GPS Ready',
-    searching: 'GPS Searching',
-    denied: 'GPS Denied',
-    undetermined: 'GPS Not set up',
-    servicesOff: 'GPS Off',
-    approximate: 'GPS Approximate',
+    ready: 'Ready',
+    searching: 'Searching',
+    denied: 'Denied',
+    undetermined: 'Not set up',
+    servicesOff: 'Off',
+    approximate: 'Approximate',
   },
   problems: {
     undetermined: {
