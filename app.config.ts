@@ -51,6 +51,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    './plugins/withOfflineMapStyle',
     'expo-asset',
     'expo-font',
     'expo-localization',

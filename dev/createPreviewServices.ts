@@ -2,6 +2,7 @@ import { setAlarmAudible } from './alarmSound';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserMapView } from './map/BrowserMapView';
 import { registerCoastlineTiles } from './map/coastlineTiles';
+import { persistOfflinePacks } from './map/persistOfflinePacks';
 import { createBrowserClassifier, createBrowserPhotos } from './photos/browserPhotos';
 import type { Services } from '../src/services/services';
 import { createFakeDevice, type FakeDevice } from '../test/fakes/fakeDevice';
@@ -16,6 +17,15 @@ export function createPreviewServices({
   const device = createFakeDevice(sqlite);
   device.alarm.onSoundChange = setAlarmAudible;
   Object.assign(device.photos, createBrowserPhotos(device.files));
+  persistOfflinePacks(device.offlineMaps);
+
+  function areTilesAvailable(): boolean {
+    return (
+      device.network.isConnected ||
+      device.offlineMaps.packs.some(({ state }) => state === 'complete')
+    );
+  }
+
   return {
     ...device,
     classifier: createBrowserClassifier(),
@@ -23,7 +33,7 @@ export function createPreviewServices({
     keyValue,
     map: {
       MapView: BrowserMapView,
-      tileProvider: registerCoastlineTiles(() => device.network.isConnected),
+      tileProvider: registerCoastlineTiles(areTilesAvailable),
     },
   };
 }

@@ -10,6 +10,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { offlineMaps } from './offlineMaps';
 import { photos } from './photos';
 import { sqlite } from './sqlite';
 import { createSystemService } from './system';
@@ -32,6 +33,7 @@ export function createPhoneServices(): Services {
     },
     network: createNetworkService(),
     notifications: createNotificationService(),
+    offlineMaps,
     photos,
     sqlite,
     system: createSystemService(),

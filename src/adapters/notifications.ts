@@ -111,6 +111,10 @@ export function createNotificationService(): NotificationService {
       await Notifications.cancelScheduledNotificationAsync(id);
       await Notifications.dismissNotificationAsync(id);
     },
+    async cancelAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
     listPendingIds: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     addTapListener,

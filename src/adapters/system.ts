@@ -1,3 +1,4 @@
+import { nativeApplicationVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
@@ -7,10 +8,17 @@ import { BackHandler, Linking, Platform } from 'react-native';
 
 import type { SystemService } from '../services/system';
 
+/** iOS has a public link only to the app's own page. */
+async function openSettingsPage(androidAction: ActivityAction): Promise<void> {
+  if (Platform.OS === 'ios') await Linking.openSettings();
+  else await startActivityAsync(androidAction);
+}
+
 export function createSystemService(): SystemService {
   void SplashScreen.preventAutoHideAsync();
 
   return {
+    appVersion: nativeApplicationVersion ?? '',
     createUuid: randomUUID,
     hideSplashScreen: SplashScreen.hide,
     playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
@@ -27,11 +35,8 @@ export function createSystemService(): SystemService {
       return () => subscription.remove();
     },
     openAppSettings: () => Linking.openSettings(),
-    async openLocationSettings() {
-      // iOS has no public link to the Location Services switch.
-      if (Platform.OS === 'ios') await Linking.openSettings();
-      else await startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS);
-    },
+    openLocationSettings: () => openSettingsPage(ActivityAction.LOCATION_SOURCE_SETTINGS),
+    openStorageSettings: () => openSettingsPage(ActivityAction.INTERNAL_STORAGE_SETTINGS),
     async openUrl(url) {
       await Linking.openURL(url);
     },

@@ -4,6 +4,14 @@ import type { ReactElement } from 'react';
 
 import { TabNavigator } from './TabNavigator';
 import { useSetting } from '../features/settings/settingsStore';
+import { AboutScreen } from '../screens/boat/AboutScreen';
+import { BoatFormScreen } from '../screens/boat/BoatFormScreen';
+import { ChecklistEntryFormScreen } from '../screens/boat/ChecklistEntryFormScreen';
+import { ChecklistScreen } from '../screens/boat/ChecklistScreen';
+import { MaintenanceFormScreen } from '../screens/boat/MaintenanceFormScreen';
+import { MaintenanceScreen } from '../screens/boat/MaintenanceScreen';
+import { OfflineMapsScreen } from '../screens/boat/OfflineMapsScreen';
+import { ReadinessScreen } from '../screens/boat/ReadinessScreen';
 import { SettingsScreen } from '../screens/boat/SettingsScreen';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { CatchDetailScreen } from '../screens/logbook/CatchDetailScreen';
@@ -36,16 +44,24 @@ export function RootNavigator(): ReactElement {
         {hasCompletedFirstRun ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="CatchDetail" component={CatchDetailScreen} />
+            <Stack.Screen name="Checklist" component={ChecklistScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="KnownSpecies" component={KnownSpeciesScreen} />
+            <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
+            <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+            <Stack.Screen name="Readiness" component={ReadinessScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Station" component={StationScreen} />
             <Stack.Screen name="TideReminders" component={TideRemindersScreen} />
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="AnchorWatch" component={AnchorWatchScreen} />
+              <Stack.Screen name="BoatForm" component={BoatFormScreen} />
               <Stack.Screen name="CatchForm" component={CatchFormScreen} />
+              <Stack.Screen name="ChecklistEntryForm" component={ChecklistEntryFormScreen} />
+              <Stack.Screen name="MaintenanceForm" component={MaintenanceFormScreen} />
               <Stack.Screen name="SpotForm" component={SpotFormScreen} />
               <Stack.Screen name="TideReminderForm" component={TideReminderFormScreen} />
               <Stack.Screen name="TripForm" component={TripFormScreen} />

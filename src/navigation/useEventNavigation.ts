@@ -4,6 +4,7 @@ import { ANCHOR_NOTIFICATION_PREFIX } from '../features/anchor/alarmChannels';
 import { useAnchorMonitor } from '../features/anchor/anchorMonitor';
 import { loadCatchDraft } from '../features/catches/form/catchDraft';
 import { runWithBanner, useFailureStore } from '../features/errors/failureStore';
+import { MAINTENANCE_NOTIFICATION_PREFIX } from '../features/maintenance/dueRules';
 import { getNotificationStationId } from '../features/tides/reminders/tideNotifications';
 import { t } from '../i18n/translate';
 import { useStackNavigation } from '../screens/routes';
@@ -28,6 +29,7 @@ export function useEventNavigation(): void {
       notifications.addTapListener((id) => {
         const stationId = getNotificationStationId(id);
         if (stationId !== null) navigation.navigate('Station', { stationId });
+        if (id.startsWith(MAINTENANCE_NOTIFICATION_PREFIX)) navigation.navigate('Maintenance');
         if (id.startsWith(ANCHOR_NOTIFICATION_PREFIX)) navigation.navigate('AnchorWatch');
       }),
     [navigation, notifications],

@@ -9,7 +9,10 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Boat } from '../features/boat/boatRepository';
 import type { CatchDraft } from '../features/catches/form/catchDraft';
+import type { ChecklistEntry } from '../features/checklist/checklistRepository';
+import type { MaintenanceDraft } from '../features/maintenance/useMaintenance';
 import type { SpotPin } from '../features/spots/spotRepository';
 import type { SpotDraft } from '../features/spots/useMarkSpot';
 import type { TideReminder } from '../features/tides/reminders/reminderRepository';
@@ -25,11 +28,19 @@ export type TabParamList = {
 export type StackParamList = {
   FirstRun: undefined;
   Tabs: NavigatorScreenParams<TabParamList>;
+  About: undefined;
   AnchorWatch: undefined;
+  BoatForm: { boat: Boat | null };
   CatchDetail: { catchId: string };
   CatchForm: { draft: CatchDraft; isRestored?: boolean };
+  Checklist: undefined;
+  ChecklistEntryForm: { entry: ChecklistEntry };
   Insights: undefined;
   KnownSpecies: undefined;
+  Maintenance: undefined;
+  MaintenanceForm: MaintenanceDraft;
+  OfflineMaps: undefined;
+  Readiness: undefined;
   Settings: undefined;
   SpotForm: { draft: SpotDraft };
   Station: { stationId: string };

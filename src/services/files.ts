@@ -1,3 +1,6 @@
+/** Every directory in which the app keeps users' files. */
+export const DIRECTORIES = { photos: 'photos', exports: 'exports', staging: 'staging' };
+
 export interface FileReader {
   sizeBytes: number;
   /** Returns the next bytes. The result is empty at the end of the file. */

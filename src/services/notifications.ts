@@ -23,6 +23,7 @@ export interface NotificationService {
   schedule: (notification: LocalNotification) => Promise<void>;
   /** Removes a notification, whether it is pending or already shown. */
   cancel: (id: string) => Promise<void>;
+  cancelAll: () => Promise<void>;
   listPendingIds: () => Promise<string[]>;
   /** Also reports the tap that launched the app. Returns the function that removes the listener. */
   addTapListener: (listener: (id: string) => void) => () => void;

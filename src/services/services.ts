@@ -5,6 +5,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { OfflineMapService } from './offlineMaps';
 import type { PhotoService, SpeciesClassifier } from './photos';
 import type { KeyValueService, SqliteService } from './storage';
 import type { AppStateService, SystemService } from './system';
@@ -25,6 +26,7 @@ export interface Services {
   map: MapService;
   network: NetworkService;
   notifications: NotificationService;
+  offlineMaps: OfflineMapService;
   photos: PhotoService;
   sqlite: SqliteService;
   system: SystemService;

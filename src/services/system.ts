@@ -4,6 +4,7 @@ export interface AppStateService {
 }
 
 export interface SystemService {
+  appVersion: string;
   createUuid: () => string;
   hideSplashScreen: () => void;
   playSuccessHaptic: () => void;
@@ -13,5 +14,6 @@ export interface SystemService {
   captureBackButton: (onPress: () => void) => () => void;
   openAppSettings: () => Promise<void>;
   openLocationSettings: () => Promise<void>;
+  openStorageSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
 }

@@ -5,6 +5,7 @@ import { DatabaseContext } from '../db/database';
 import { AnchorMonitorContext } from '../features/anchor/anchorMonitor';
 import { FailureStoreContext } from '../features/errors/failureStore';
 import { LocationTrackerContext } from '../features/location/locationTracker';
+import { MapDownloaderContext } from '../features/offlineMaps/mapDownloader';
 import { SettingsStoreContext } from '../features/settings/settingsStore';
 import { TripRecorderContext } from '../features/trips/recording/tripRecorder';
 import { ServicesContext } from '../services/services';
@@ -25,7 +26,9 @@ export function RuntimeProvider({
                 <LocationTrackerContext value={runtime.locationTracker}>
                   <TripRecorderContext value={runtime.tripRecorder}>
                     <AnchorMonitorContext value={runtime.anchorMonitor}>
-                      {children}
+                      <MapDownloaderContext value={runtime.mapDownloader}>
+                        {children}
+                      </MapDownloaderContext>
                     </AnchorMonitorContext>
                   </TripRecorderContext>
                 </LocationTrackerContext>

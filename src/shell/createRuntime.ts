@@ -4,6 +4,7 @@ import { createAnchorMonitor } from '../features/anchor/anchorMonitor';
 import { createQueryClient } from '../features/errors/createQueryClient';
 import { createFailureStore } from '../features/errors/failureStore';
 import { createLocationTracker } from '../features/location/locationTracker';
+import { createMapDownloader } from '../features/offlineMaps/mapDownloader';
 import { createSettingsStore } from '../features/settings/settingsStore';
 import { createTripRecorder } from '../features/trips/recording/tripRecorder';
 import { createSerialQueue } from '../lib/serialQueue';
@@ -28,6 +29,7 @@ export function createRuntime(services: Services): Runtime {
     ),
     tripRecorder: createTripRecorder(database, failures, services.system.createUuid),
     anchorMonitor: createAnchorMonitor(services, database, failures, settings),
+    mapDownloader: createMapDownloader(services, failures),
     enqueueReconciliation: createSerialQueue(),
     ensureStarted() {
       startup ??= startRuntime(runtime).catch((error: unknown) => {

@@ -8,10 +8,11 @@ export function handleFixes(runtime: Runtime, batch: LocationFix[]): Promise<voi
   return runWithBanner(runtime.failures, t('errors.startupTitle'), async () => {
     await runtime.ensureStarted();
     const fixes = runtime.locationTracker.acceptFixes(batch);
+    const isSampleTrip = runtime.tripRecorder.getState().trip?.isDemo;
     // Both apply the fixes before their first await, so neither waits for the other's write.
     await Promise.all([
       runtime.anchorMonitor.recordFixes(fixes),
-      runtime.tripRecorder.recordFixes(fixes),
+      runtime.tripRecorder.recordFixes(isSampleTrip ? [] : fixes),
     ]);
   });
 }

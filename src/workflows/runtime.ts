@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import type { AnchorMonitor } from '../features/anchor/anchorMonitor';
 import type { FailureStore } from '../features/errors/failureStore';
 import type { LocationTracker } from '../features/location/locationTracker';
+import type { MapDownloader } from '../features/offlineMaps/mapDownloader';
 import type { SettingsStore } from '../features/settings/settingsStore';
 import type { TripRecorder } from '../features/trips/recording/tripRecorder';
 import { createRequiredContext } from '../lib/requiredContext';
@@ -20,6 +21,7 @@ export interface Runtime {
   locationTracker: LocationTracker;
   tripRecorder: TripRecorder;
   anchorMonitor: AnchorMonitor;
+  mapDownloader: MapDownloader;
   /** Serialises the reconciliation of reminders. */
   enqueueReconciliation: SerialQueue;
   /** Opens the database and restores saved state, once. After a failure the next call retries. */

@@ -4,6 +4,7 @@ import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakeOfflineMaps, type FakeOfflineMaps } from './fakeOfflineMaps';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 import { createFaultySqlite, type FaultySqlite } from './faultySqlite';
@@ -18,6 +19,7 @@ export interface FakeDevice {
   location: FakeLocation;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  offlineMaps: FakeOfflineMaps;
   photos: FakePhotos;
   sqlite: FaultySqlite;
   system: FakeSystem;
@@ -25,14 +27,16 @@ export interface FakeDevice {
 
 export function createFakeDevice(sqlite: SqliteService): FakeDevice {
   const files = createFakeFiles();
+  const network = createFakeNetwork();
   return {
     alarm: createFakeAlarm(),
     appState: createFakeAppState(),
     battery: createFakeBattery(),
     files,
     location: createFakeLocation(),
-    network: createFakeNetwork(),
+    network,
     notifications: createFakeNotifications(),
+    offlineMaps: createFakeOfflineMaps(network),
     photos: createFakePhotos(files),
     sqlite: createFaultySqlite(sqlite),
     system: createFakeSystem(),

@@ -36,6 +36,10 @@ export function createFakeNotifications(): FakeNotifications {
       deliverDueNotifications();
       pendingById.delete(id);
     },
+    async cancelAll() {
+      pendingById.clear();
+      delivered.splice(0);
+    },
     listPendingIds: async () => fake.listPending().map(({ id }) => id),
     listPending() {
       deliverDueNotifications();

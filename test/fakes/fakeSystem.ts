@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import type { SystemService } from '../../src/services/system';
 
 export interface FakeSystem extends SystemService {
@@ -10,6 +11,7 @@ export function createFakeSystem(): FakeSystem {
   const fake: FakeSystem = {
     keepAwakeCount: 0,
     openedTargets: [],
+    appVersion: version,
     createUuid: () => crypto.randomUUID(),
     hideSplashScreen: () => undefined,
     playSuccessHaptic: () => undefined,
@@ -22,6 +24,7 @@ export function createFakeSystem(): FakeSystem {
     },
     openAppSettings: () => fake.openUrl('settings:app'),
     openLocationSettings: () => fake.openUrl('settings:location'),
+    openStorageSettings: () => fake.openUrl('settings:storage'),
     async openUrl(url) {
       fake.openedTargets.push(url);
     },

@@ -90,3 +90,7 @@ export function deleteCatch(session: Session, id: string): Promise<string[]> {
 export function deleteTripCatches(session: Session, tripId: string): Promise<string[]> {
   return deleteCatches(session, eq(catches.tripId, tripId));
 }
+
+export function deleteDemoCatches(session: Session): Promise<string[]> {
+  return deleteCatches(session, eq(catches.isDemo, true));
+}

@@ -1,9 +1,8 @@
 import { t } from '../../i18n/translate';
-import type { FileService } from '../../services/files';
+import { DIRECTORIES, type FileService } from '../../services/files';
 import type { Services } from '../../services/services';
 import { type FailureStore, runWithBanner } from '../errors/failureStore';
 
-export const PHOTO_DIRECTORY = 'photos';
 const PHOTO_SIDE_PX = 1600;
 const THUMBNAIL_SIDE_PX = 320;
 
@@ -21,7 +20,7 @@ export async function storePhoto(
   { files, photos, system }: Services,
   sourceUri: string,
 ): Promise<string> {
-  const photoPath = `${PHOTO_DIRECTORY}/${system.createUuid()}.jpg`;
+  const photoPath = `${DIRECTORIES.photos}/${system.createUuid()}.jpg`;
   try {
     await files.moveFile(await photos.resizePhoto(sourceUri, PHOTO_SIDE_PX), photoPath);
     await files.moveFile(

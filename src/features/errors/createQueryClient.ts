@@ -25,13 +25,19 @@ export function getMutationFailureId(failureTitle: string, variables: unknown): 
   return hashKey([failureTitle, variables]);
 }
 
+function invalidatePrefix(queryClient: QueryClient, queryKey: string[]): void {
+  // Invalidation alone would let a first read that began before the write count as current.
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
 export function invalidateQueries(queryClient: QueryClient, keys: string[]): void {
-  for (const key of keys) {
-    // Invalidation alone would let a first read that began before the write count as current.
-    void queryClient
-      .cancelQueries({ queryKey: [key] })
-      .then(() => queryClient.invalidateQueries({ queryKey: [key] }));
-  }
+  for (const key of keys) invalidatePrefix(queryClient, [key]);
+}
+
+export function invalidateAllQueries(queryClient: QueryClient): void {
+  invalidatePrefix(queryClient, []);
 }
 
 /** Creates the client through which every failed read or write reaches the error banner. */

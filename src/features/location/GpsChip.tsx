@@ -33,7 +33,7 @@ export function GpsChip({ showsAccuracy = false }: { showsAccuracy?: boolean }):
       label={
         status === 'ready' && accuracy
           ? t('location.accuracy', { accuracy })
-          : t(`location.status.${status}`)
+          : t('location.chip', { status: t(`location.status.${status}`) })
       }
       tone={STATUS_TONES[status]}
       onPress={problem ? getAccessAction(problem).onPress : undefined}

@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { useSetting } from '../settings/settingsStore';
 import { useAccessProblem, useGetAccessAction } from './useLocationAccess';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 
-export function LocationAccessBanner(): ReactElement | null {
+export function LocationAccessBanner({
+  isQuietInDemo = false,
+}: {
+  isQuietInDemo?: boolean;
+}): ReactElement | null {
+  // The demo needs no permission, so it does not press for one that was never asked for.
+  const isQuiet = useSetting('demoMode') && isQuietInDemo;
   const problem = useAccessProblem();
   const getAccessAction = useGetAccessAction();
-  if (problem === null) return null;
+  if (problem === null || (problem === 'undetermined' && isQuiet)) return null;
   return (
     <Banner
       tone="warning"

@@ -10,11 +10,11 @@ import { useSetting } from '../settings/settingsStore';
 export type LiveInstrumentProps = Omit<ComponentProps<typeof Instrument>, 'label' | 'quantity'>;
 
 export function SpeedInstrument(props: LiveInstrumentProps): ReactElement {
-  const speed = formatSpeed(useFreshFix()?.speedMs ?? null, useSetting('speedUnit'));
+  const speed = formatSpeed(useFreshFix('boat')?.speedMs ?? null, useSetting('speedUnit'));
   return <Instrument label={t('instruments.speed')} quantity={speed} {...props} />;
 }
 
 export function HeadingInstrument(props: LiveInstrumentProps): ReactElement {
-  const heading = formatBearing(getCourseDeg(useFreshFix()));
+  const heading = formatBearing(getCourseDeg(useFreshFix('boat')));
   return <Instrument label={t('instruments.heading')} quantity={heading} {...props} />;
 }

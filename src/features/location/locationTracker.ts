@@ -8,10 +8,12 @@ import type { FixHandler, LocationAccess, LocationFix } from '../../services/loc
 import type { Services } from '../../services/services';
 import { type FailureStore, runWithBanner } from '../errors/failureStore';
 
-interface LocationState {
+export interface LocationState {
   /** Null until the first check. */
   access: LocationAccess | null;
   latestFix: LocationFix | null;
+  /** The simulated fix of the demo's sample trip, while it plays. */
+  sampleFix: LocationFix | null;
   /** True when the background task is needed but could not be started. */
   hasTaskFailed: boolean;
 }
@@ -36,6 +38,7 @@ export function createLocationTracker(
   const store = createStore<LocationState>(() => ({
     access: null,
     latestFix: null,
+    sampleFix: null,
     hasTaskFailed: false,
   }));
   const filterFixes = createFixFilter();

@@ -12,7 +12,7 @@ function CurrentPositionButton({
   onPosition: (position: Position) => void;
 }): ReactElement {
   useLocationUpdates();
-  const getCurrentPosition = useGetCurrentPosition();
+  const getCurrentPosition = useGetCurrentPosition('phone');
   return (
     <IconButton
       label={t('forms.useCurrentPosition')}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { isFixFresh } from './fixRules';
 import { getGpsStatus, type GpsStatus } from './gpsStatus';
-import { useLocationTracker } from './locationTracker';
+import { type LocationState, useLocationTracker } from './locationTracker';
 import { useClock } from '../../lib/clock';
 import { getDistanceM, type Position } from '../../lib/geo';
 import { SECOND_MS } from '../../lib/time';
@@ -14,6 +14,13 @@ const ACCESS_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const COARSE_STEP_M = 200;
 /** A coarser fix comes from cell towers or an approximate permission. */
 const MAX_RECORD_ACCURACY_M = 100;
+
+/** `boat` is the sample trip's simulated position while it plays; `phone` is always the real one. */
+type FixSource = 'boat' | 'phone';
+
+function selectFix({ latestFix, sampleFix }: LocationState, source: FixSource): LocationFix | null {
+  return source === 'boat' ? (sampleFix ?? latestFix) : latestFix;
+}
 
 /** Keeps the GPS on while the calling screen is focused. */
 export function useLocationUpdates(): void {
@@ -34,9 +41,13 @@ export function useLocationUpdates(): void {
   );
 }
 
+export function useLatestFix(source: FixSource): LocationFix | null {
+  return useStore(useLocationTracker(), (state) => selectFix(state, source));
+}
+
 /** Returns the latest fix until it is 30 s old. Re-renders on every fix. */
-export function useFreshFix(): LocationFix | null {
-  const fix = useStore(useLocationTracker(), (state) => state.latestFix);
+export function useFreshFix(source: FixSource): LocationFix | null {
+  const fix = useLatestFix(source);
   return useClock((nowMs) => fix !== null && isFixFresh(fix, nowMs)) ? fix : null;
 }
 
@@ -69,10 +80,10 @@ export function useGpsStatus(): GpsStatus {
 }
 
 /** Returns a function that reads the position to attach to a new record. Never re-renders. */
-export function useGetCurrentPosition(): () => Position | null {
+export function useGetCurrentPosition(source: FixSource): () => Position | null {
   const tracker = useLocationTracker();
   return () => {
-    const fix = tracker.getState().latestFix;
+    const fix = selectFix(tracker.getState(), source);
     if (!fix || !isFixFresh(fix, Date.now()) || fix.accuracyM > MAX_RECORD_ACCURACY_M) return null;
     return { lat: fix.lat, lon: fix.lon };
   };

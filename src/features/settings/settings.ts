@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   /** The favourite shown on Today. */
   favouriteStationId: z.string().nullable().catch(null),
+  demoMode: z.boolean().catch(false),
   isExactAlarmHintDismissed: z.boolean().catch(false),
   /** A failure from the background that the banner has not shown yet. */
   lastError: z.object({ title: z.string(), reason: z.string() }).nullable().catch(null),

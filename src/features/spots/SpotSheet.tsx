@@ -23,7 +23,7 @@ interface SpotSheetProps {
 /** Shows a spot with its live distance and bearing from the boat. */
 export function SpotSheet({ spotId, onEdit, onClose }: SpotSheetProps): ReactElement | null {
   const spot = useSpot(spotId);
-  const fix = useFreshFix();
+  const fix = useFreshFix('boat');
   const units = useUnits();
   if (!spot) return null;
   const range = fix

@@ -57,7 +57,7 @@ export function useMarkSpot(
   openForm: (draft: SpotDraft) => void,
 ): (category?: SpotCategory, position?: Position | null) => void {
   const database = useDatabase();
-  const getCurrentPosition = useGetCurrentPosition();
+  const getCurrentPosition = useGetCurrentPosition('boat');
   const createSpotDraft = useCreateSpotDraft();
   const deleteSpot = useDeleteSpot();
   const confirm = useConfirm();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDemoSwitch } from '../../workflows/demo/demoMode';
 import { FirstRunHero } from './FirstRunHero';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
 import { useLocationTracker } from '../../features/location/locationTracker';
@@ -24,6 +25,7 @@ export function FirstRunScreen(): ReactElement {
   const { updateSettings } = useSettingsStore();
   const { requestPermission } = useLocationTracker();
   const selectedDistanceUnit = useSetting('distanceUnit');
+  const { setDemoMode, isSwitching } = useDemoSwitch();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
@@ -67,6 +69,13 @@ export function FirstRunScreen(): ReactElement {
         <Column gap="sm" justify="flex-end" style={styles.grow}>
           <ErrorBanner />
           <Button isLarge label={t('firstRun.startEmpty')} onPress={() => void startEmpty()} />
+          <Button
+            isLarge
+            variant="outlined"
+            label={t('firstRun.tryDemo')}
+            isBusy={isSwitching}
+            onPress={() => setDemoMode(true)}
+          />
           <Caption align="center">{t('common.notForNavigation')}</Caption>
         </Column>
       </Column>

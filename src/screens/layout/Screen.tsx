@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -118,7 +118,7 @@ export function StackScreen({
 }
 
 /** The scrolling content of a screen, with the standard gutter and gaps. */
-export function ScreenScroll(props: ScrollViewProps): ReactElement {
+export function ScreenScroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -5,18 +5,25 @@ import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useMaintenanceActions } from '../boat/useMaintenanceActions';
 import { TabScreen } from '../layout/Screen';
 import type { TabScreenProps } from '../routes';
 import { useAddCatchAction } from '../useAddCatchAction';
 import { CatchList } from './CatchList';
+import { MaintenanceList } from './MaintenanceList';
 import { SpotList, useAddSpot } from './SpotList';
 import { TripList } from './TripList';
 
-const SECTIONS = ['trips', 'catches', 'spots'] as const;
+const SECTIONS = ['trips', 'catches', 'spots', 'maintenance'] as const;
 
 export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('trips');
-  const addAction = { trips: null, catches: useAddCatchAction(), spots: useAddSpot() }[section];
+  const addAction = {
+    trips: null,
+    catches: useAddCatchAction(),
+    spots: useAddSpot(),
+    maintenance: useMaintenanceActions().logAction,
+  }[section];
   return (
     <TabScreen
       title={t('tabs.Logbook')}
@@ -45,6 +52,7 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
       {section === 'trips' && <TripList />}
       {section === 'catches' && <CatchList />}
       {section === 'spots' && <SpotList />}
+      {section === 'maintenance' && <MaintenanceList />}
     </TabScreen>
   );
 }

@@ -67,7 +67,7 @@ export function AnchorWatchScreen({ navigation }: StackScreenProps<'AnchorWatch'
   useLocationUpdates();
   const insets = useSafeAreaInsets();
   const watch = useAnchorWatch((state) => state);
-  const fix = useFreshFix();
+  const fix = useFreshFix('phone');
   const usableFix = fix && isFixUsable(fix) ? fix : null;
   const [initialRadiusM, setInitialRadiusM] = useState(DEFAULT_RADIUS_M);
   const [movedAnchor, setMovedAnchor] = useState<Position | null>(null);

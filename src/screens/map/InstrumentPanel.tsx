@@ -6,7 +6,9 @@ import { useTripCatchCount } from '../../features/catches/useCatches';
 import { HeadingInstrument, SpeedInstrument } from '../../features/location/MotionInstruments';
 import { useFreshFix } from '../../features/location/useLocation';
 import { MapPanel } from '../../features/map/MapPanel';
+import { useSetting } from '../../features/settings/settingsStore';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
+import { SampleTripButton } from '../../features/trips/SampleTripButton';
 import { TripControls } from '../../features/trips/TripControls';
 import { TripDistanceInstrument, TripTimerInstrument } from '../../features/trips/TripInstruments';
 import { useStartTrip } from '../../features/trips/useTrips';
@@ -23,7 +25,7 @@ import { useStackNavigation } from '../routes';
 import { useAddCatchAction } from '../useAddCatchAction';
 
 function PositionReadout(): ReactElement {
-  const fix = useFreshFix();
+  const fix = useFreshFix('boat');
   return (
     <Column>
       <Caption variant="overline">{t('forms.position')}</Caption>
@@ -40,6 +42,7 @@ export function InstrumentPanel({ onMarkSpot }: { onMarkSpot: () => void }): Rea
   const catchCount = useTripCatchCount(useActiveTrip((trip) => trip.id) ?? '');
   const addCatchAction = useAddCatchAction();
   const startTrip = useStartTrip();
+  const isDemoOn = useSetting('demoMode');
   const isCompact = useIsCompactLayout();
   useKeepAwake(useIsFocused() && status === 'active');
   const hasTrip = status !== null;
@@ -84,6 +87,11 @@ export function InstrumentPanel({ onMarkSpot }: { onMarkSpot: () => void }): Rea
             onPress={onMarkSpot}
           />
         </Row>
+        {!hasTrip && isDemoOn && (
+          <Row>
+            <SampleTripButton />
+          </Row>
+        )}
         {hasTrip && (
           <TripControls onEnded={(tripId) => navigation.navigate('TripDetail', { tripId })} />
         )}

@@ -13,11 +13,13 @@ import { CategorySheet } from '../../features/spots/CategorySheet';
 import { SpotSheet } from '../../features/spots/SpotSheet';
 import { toSpotDraft, useMarkSpot } from '../../features/spots/useMarkSpot';
 import { TideHeightChip } from '../../features/tides/views/TideChips';
+import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { TripStatusChip } from '../../features/trips/TripInstruments';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';
 import { spacing } from '../../theme/tokens';
 import { Column, Row } from '../../ui/Layout';
+import { StatusChip } from '../../ui/StatusChip';
 import type { TabScreenProps } from '../routes';
 import { InstrumentPanel } from './InstrumentPanel';
 import { UnderwayMap } from './UnderwayMap';
@@ -25,10 +27,11 @@ import { UnderwayMap } from './UnderwayMap';
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
   useLocationUpdates();
   const insets = useSafeAreaInsets();
-  const getCurrentPosition = useGetCurrentPosition();
+  const getCurrentPosition = useGetCurrentPosition('boat');
   const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
   // The position is taken when the picker opens, because the boat moves on while the user chooses.
   const [newWaypoint, setNewWaypoint] = useState<{ position: Position | null } | null>(null);
+  const isSampleTrip = useActiveTrip((trip) => trip.isDemo);
   const selectedSpot = route.params?.spot;
   // A sheet is drawn above the navigator, so it would cover a screen pushed by a notification.
   const isFocused = useIsFocused();
@@ -59,11 +62,15 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
         <Row gap="sm" wrap style={styles.chips}>
           <TripStatusChip />
           <WatchStatusChip onPress={() => navigation.navigate('AnchorWatch')} />
-          <GpsChip showsAccuracy />
+          {isSampleTrip ? (
+            <StatusChip label={t('demo.simulated')} tone="accent" />
+          ) : (
+            <GpsChip showsAccuracy />
+          )}
           <TideHeightChip onPress={(stationId) => navigation.navigate('Station', { stationId })} />
         </Row>
         <ErrorBanner />
-        <LocationAccessBanner />
+        {!isSampleTrip && <LocationAccessBanner isQuietInDemo />}
       </Column>
 
       {isFocused && newWaypoint && (

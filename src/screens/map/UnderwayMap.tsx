@@ -1,18 +1,17 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useAnchorCircleOverlay } from '../../features/anchor/views/AnchorMap';
 import { useTripCatches } from '../../features/catches/useCatches';
 import { createCatchMarkers } from '../../features/catches/views/catchMarkers';
-import { useLocationTracker } from '../../features/location/locationTracker';
-import { useFreshFix } from '../../features/location/useLocation';
+import { useFreshFix, useLatestFix } from '../../features/location/useLocation';
 import { BaseMap } from '../../features/map/BaseMap';
 import { MapButton } from '../../features/map/MapButton';
 import { createBoatMarker, createStartMarker } from '../../features/map/markers';
 import { useFollowCamera } from '../../features/map/useFollowCamera';
 import { useSpotMarkers } from '../../features/spots/spotMarkers';
 import type { SpotPin } from '../../features/spots/spotRepository';
+import { useSpotList } from '../../features/spots/useSpots';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { useBreadcrumb } from '../../features/trips/routeOverlays';
 import { t } from '../../i18n/translate';
@@ -37,9 +36,11 @@ export function UnderwayMap({
   const navigation = useStackNavigation();
   const catches = useTripCatches(useActiveTrip((trip) => trip.id));
   const anchorOverlay = useAnchorCircleOverlay();
-  const freshFix = useFreshFix();
-  const latestFix = useStore(useLocationTracker(), (state) => state.latestFix);
-  const follow = useFollowCamera(latestFix);
+  const freshFix = useFreshFix('boat');
+  const latestFix = useLatestFix('boat');
+  // Until there is a fix, the map opens on the newest spot.
+  const newestSpot = useSpotList().rows?.[0];
+  const follow = useFollowCamera(latestFix ?? newestSpot ?? null);
   const { overlays, start } = useBreadcrumb();
   const spotMarkers = useSpotMarkers(follow.viewport, onSelectSpot, follow.stopFollowing);
 

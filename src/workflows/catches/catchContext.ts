@@ -38,14 +38,13 @@ async function chooseStationId(
   return nearest && getDistanceM(position, nearest) <= MAX_STATION_DISTANCE_M ? nearest.id : null;
 }
 
-async function findTideColumns(
+export async function findTideColumns(
   session: Session,
-  record: Catch,
-  chosenFavouriteId: string | null,
+  tideStationId: string | null,
+  timeMs: number,
 ): Promise<Partial<Catch>> {
-  const tideStationId = await chooseStationId(session, record, chosenFavouriteId);
   const tides = tideStationId === null ? null : await findStationTides(session, tideStationId);
-  const tide = tides && getTide(tides, record.caughtAtMs);
+  const tide = tides && getTide(tides, timeMs);
   return tide
     ? {
         tideStationId,
@@ -64,10 +63,15 @@ export function deriveSpotAndTide(
   return database.read(async (session) => {
     const position = getCatchPosition(record);
     const [spot] = position ? await listNearbySpots(session, position, MAX_SPOT_DISTANCE_M) : [];
+    const stationId = await chooseStationId(
+      session,
+      record,
+      settings.getState().favouriteStationId,
+    );
     return {
       ...(!record.editedParts.includes('spot') && { waypointId: spot?.id ?? null }),
       ...(!record.editedParts.includes('tide') &&
-        (await findTideColumns(session, record, settings.getState().favouriteStationId))),
+        (await findTideColumns(session, stationId, record.caughtAtMs))),
     };
   });
 }

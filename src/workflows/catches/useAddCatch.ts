@@ -21,7 +21,7 @@ import { deriveSpotAndTide } from './catchContext';
 export function useAddCatch(openForm: (draft: CatchDraft) => void): (endedTrip?: Trip) => void {
   const runtime = useRuntime();
   const { database, services, settings, tripRecorder } = runtime;
-  const getCurrentPosition = useGetCurrentPosition();
+  const getCurrentPosition = useGetCurrentPosition('boat');
   const { mutate } = useMutation({
     async mutationFn({ record, endedTripId }: { record: Catch; endedTripId?: string }) {
       const position = endedTripId

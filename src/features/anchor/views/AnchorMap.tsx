@@ -85,7 +85,7 @@ interface AnchorMapProps {
 
 export function AnchorMap({ anchor, radiusM, onAnchorMove }: AnchorMapProps): ReactElement {
   const colors = useColors();
-  const fix = useFreshFix();
+  const fix = useFreshFix('phone');
   const watch = useAnchorWatch((state) => state);
   const [sideLength, setSideLength] = useState(300);
   const [isPanned, setIsPanned] = useState(false);

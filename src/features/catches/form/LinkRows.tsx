@@ -52,7 +52,7 @@ function PickerRow({
 
   function selectOption(id: string | null): void {
     setIsOpen(false);
-    onChange(id);
+    if (id !== (selected?.id ?? null)) onChange(id);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { and, eq, lt, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, lt, max, ne, notInArray } from 'drizzle-orm';
 
 import type { Session } from '../../../db/database';
 import { insertRows } from '../../../db/insertRows';
@@ -65,6 +65,19 @@ export async function findStationTides(
     ),
     curve: rows.filter(({ kind }) => kind === 'curve'),
   };
+}
+
+/** Returns the time of each station's last cached high or low. */
+export async function listCoverageEndsMs(
+  session: Session,
+  stationIds: string[],
+): Promise<(number | null)[]> {
+  const rows = await session
+    .select({ stationId: tidePredictions.stationId, endMs: max(tidePredictions.timeMs) })
+    .from(tidePredictions)
+    .where(and(inArray(tidePredictions.stationId, stationIds), ne(tidePredictions.kind, 'curve')))
+    .groupBy(tidePredictions.stationId);
+  return stationIds.map((id) => rows.find(({ stationId }) => stationId === id)?.endMs ?? null);
 }
 
 /** Replaces one station's cache, and drops expired caches of stations that were only browsed. */

@@ -4,8 +4,11 @@ import type { Session } from '../../../db/database';
 import { insertRows } from '../../../db/insertRows';
 import { trackPoints, tripRoutes, trips } from '../../../db/schema/trips';
 import { simplifyRoute } from '../../../lib/route';
+import { findBoat } from '../../boat/boatRepository';
+import type { Trip } from '../tripRepository';
 import { getDefaultTripName, getTripSearchText } from '../tripText';
 import type { ActiveTrip, TripSummary } from './activeTrip';
+import { EMPTY_BREADCRUMB } from './breadcrumb';
 import type { TrackPoint } from './track';
 
 const MAX_THUMBNAIL_POINT_COUNT = 48;
@@ -15,19 +18,36 @@ function toCheckpoint(trip: ActiveTrip): ActiveTrip {
   return { ...trip, breadcrumb: { ...trip.breadcrumb, history: [] }, interruption: null };
 }
 
-export async function insertActiveTrip(session: Session, trip: ActiveTrip): Promise<void> {
-  const startedAtMs = trip.resumedAtMs;
+type NewTrip = Pick<Trip, 'id' | 'name' | 'notes' | 'startedAtMs' | 'isDemo'>;
+
+async function insertTrip(
+  session: Session,
+  trip: NewTrip & Pick<Trip, 'status' | 'checkpoint'>,
+): Promise<void> {
+  const boat = await findBoat(session, trip.isDemo);
+  await session
+    .insert(trips)
+    .values({ ...trip, boatId: boat?.id, searchText: getTripSearchText(trip) });
+  await session.insert(tripRoutes).values({ tripId: trip.id, route: EMPTY_BREADCRUMB.history });
+}
+
+export function insertActiveTrip(session: Session, trip: ActiveTrip): Promise<void> {
+  const { id, status, isDemo, resumedAtMs: startedAtMs } = trip;
   const name = getDefaultTripName(startedAtMs);
-  await session.insert(trips).values({
-    id: trip.id,
+  return insertTrip(session, {
+    id,
     name,
-    status: trip.status,
+    notes: '',
     startedAtMs,
-    isDemo: trip.isDemo,
-    searchText: getTripSearchText({ name, notes: '', startedAtMs }),
+    isDemo,
+    status,
     checkpoint: toCheckpoint(trip),
   });
-  await session.insert(tripRoutes).values({ tripId: trip.id, route: trip.breadcrumb.history });
+}
+
+/** Inserts a trip without totals. Add its points and call `finishTrip` in the same transaction. */
+export function insertPastTrip(session: Session, trip: NewTrip): Promise<void> {
+  return insertTrip(session, { ...trip, status: 'ended', checkpoint: null });
 }
 
 export async function findActiveTrip(session: Session): Promise<ActiveTrip | null> {

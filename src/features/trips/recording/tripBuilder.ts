@@ -1,0 +1,42 @@
+import type { Position } from '../../../lib/geo';
+import { createFixFilter } from '../../location/fixFilter';
+import {
+  createActiveTrip,
+  pauseTrip,
+  reduceTrip,
+  resumeTrip,
+  summarizeTrip,
+  type TripSummary,
+} from './activeTrip';
+import type { TrackPoint } from './track';
+
+/** A file gives no accuracy, so its points count as good fixes. */
+const ASSUMED_ACCURACY_M = 10;
+
+export interface TripBuilder {
+  /** Returns the track points to store. The time before a new segment counts as a pause. */
+  addPosition: (position: Position, timestampMs: number, startsSegment?: boolean) => TrackPoint[];
+  getSummary: () => TripSummary;
+}
+
+/** Builds a finished trip from timed positions, by the rules of a live recording. */
+export function createTripBuilder(startedAtMs: number): TripBuilder {
+  const filterFixes = createFixFilter();
+  let trip = createActiveTrip('', startedAtMs);
+  return {
+    addPosition({ lat, lon }, timestampMs, startsSegment = false) {
+      // A clock at infinity makes no timestamp future-dated.
+      const [fix] = filterFixes(
+        [{ lat, lon, timestampMs, accuracyM: ASSUMED_ACCURACY_M, speedMs: null, headingDeg: null }],
+        Infinity,
+      );
+      if (!fix) return [];
+      if (startsSegment && trip.track.lastPoint)
+        trip = resumeTrip(pauseTrip(trip, trip.lastFixAtMs), timestampMs);
+      const update = reduceTrip(trip, fix, Infinity);
+      trip = update.trip;
+      return update.newPoints;
+    },
+    getSummary: () => summarizeTrip(trip, trip.lastFixAtMs),
+  };
+}
