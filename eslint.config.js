@@ -16,7 +16,7 @@ const LAYERS = [
   ['features/trips'],
   ['features/boat', 'features/map'],
   ['features/location'],
-  ['features/device', 'features/forms'],
+  ['features/device', 'features/forms', 'features/transfer'],
   ['features/settings'],
   ['features/errors'],
   ['adapters', 'ui', 'db', 'services', 'theme', 'i18n'],

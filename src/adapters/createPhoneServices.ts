@@ -12,6 +12,7 @@ import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { offlineMaps } from './offlineMaps';
 import { photos } from './photos';
+import { sharing } from './sharing';
 import { sqlite } from './sqlite';
 import { createSystemService } from './system';
 import { configureTileProvider } from './tileProvider';
@@ -35,6 +36,7 @@ export function createPhoneServices(): Services {
     notifications: createNotificationService(),
     offlineMaps,
     photos,
+    sharing,
     sqlite,
     system: createSystemService(),
   };

@@ -5,12 +5,16 @@ import type { FileService } from '../services/files';
 export const files: FileService = {
   getUri: (path) => new File(Paths.document, path).uri,
   exists: (path) => new File(Paths.document, path).exists,
+  readBase64: (path) => new File(Paths.document, path).base64(),
   openReader(uri) {
     const file = new File(uri);
     const handle = file.open(FileMode.ReadOnly);
     return {
       sizeBytes: file.size,
-      read: (maxLength) => handle.readBytes(maxLength),
+      readAt(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
       close: () => handle.close(),
     };
   },

@@ -11,6 +11,11 @@ export interface Position {
 export type LonLat = [lon: number, lat: number];
 export type Bounds = [west: number, south: number, east: number, north: number];
 
+/** Rejects NaN, and exactly 0, 0, which devices report when they have no position. */
+export function isValidPosition({ lat, lon }: Position): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !(lat === 0 && lon === 0);
+}
+
 export function toLonLat({ lat, lon }: Position): LonLat {
   return [lon, lat];
 }

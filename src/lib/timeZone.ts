@@ -53,3 +53,10 @@ export function getDayRange(timeMs: number, timeZone?: string, dayOffset = 0): T
     endMs: fromWallClock(midnightMs + DAY_MS, timeZone),
   };
 }
+
+/** Formats in the phone's zone, with its offset: 2027-06-12T09:41:00-04:00. */
+export function toOffsetIsoString(timeMs: number): string {
+  const offsetMs = getUtcOffsetMs(timeMs);
+  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${toWallClock(timeMs).toISOString().slice(0, 19)}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}

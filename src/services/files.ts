@@ -3,8 +3,8 @@ export const DIRECTORIES = { photos: 'photos', exports: 'exports', staging: 'sta
 
 export interface FileReader {
   sizeBytes: number;
-  /** Returns the next bytes. The result is empty at the end of the file. */
-  read: (maxLength: number) => Uint8Array;
+  /** The result is shorter than `length` at the end of the file. */
+  readAt: (offset: number, length: number) => Uint8Array;
   close: () => void;
 }
 
@@ -20,6 +20,7 @@ export interface FileWriter {
 export interface FileService {
   getUri: (path: string) => string;
   exists: (path: string) => boolean;
+  readBase64: (path: string) => Promise<string>;
   openReader: (uri: string) => FileReader;
   /** Creates missing directories and replaces an existing file. */
   createWriter: (path: string) => FileWriter;

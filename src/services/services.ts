@@ -7,6 +7,7 @@ import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { OfflineMapService } from './offlineMaps';
 import type { PhotoService, SpeciesClassifier } from './photos';
+import type { SharingService } from './sharing';
 import type { KeyValueService, SqliteService } from './storage';
 import type { AppStateService, SystemService } from './system';
 import type { ComponentType } from 'react';
@@ -28,6 +29,7 @@ export interface Services {
   notifications: NotificationService;
   offlineMaps: OfflineMapService;
   photos: PhotoService;
+  sharing: SharingService;
   sqlite: SqliteService;
   system: SystemService;
 }

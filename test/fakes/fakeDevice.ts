@@ -6,6 +6,7 @@ import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeOfflineMaps, type FakeOfflineMaps } from './fakeOfflineMaps';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
+import { createFakeSharing, type FakeSharing } from './fakeSharing';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 import { createFaultySqlite, type FaultySqlite } from './faultySqlite';
 import type { SqliteService } from '../../src/services/storage';
@@ -21,6 +22,7 @@ export interface FakeDevice {
   notifications: FakeNotifications;
   offlineMaps: FakeOfflineMaps;
   photos: FakePhotos;
+  sharing: FakeSharing;
   sqlite: FaultySqlite;
   system: FakeSystem;
 }
@@ -38,6 +40,7 @@ export function createFakeDevice(sqlite: SqliteService): FakeDevice {
     notifications: createFakeNotifications(),
     offlineMaps: createFakeOfflineMaps(network),
     photos: createFakePhotos(files),
+    sharing: createFakeSharing(files),
     sqlite: createFaultySqlite(sqlite),
     system: createFakeSystem(),
   };

@@ -1,3 +1,5 @@
+import { strFromU8 } from 'fflate';
+
 import type { FileService } from '../../src/services/files';
 
 export interface FakeFiles extends FileService {
@@ -6,6 +8,7 @@ export interface FakeFiles extends FileService {
   /** Stores a file as a picker or the camera would, and returns its URI. */
   addTemporaryFile: (bytes: Uint8Array) => string;
   createUri: (path: string) => string;
+  findFile: (uri: string) => { path: string; bytes: Uint8Array };
   /** Runs before each write, and can throw to fail it. */
   onWrite: (() => void) | null;
   onChange?: (path: string, bytes: Uint8Array | null) => void;
@@ -48,6 +51,8 @@ export function createFakeFiles(): FakeFiles {
       return uri;
     },
     exists: (path) => fake.contents.has(path),
+    findFile,
+    readBase64: async (path) => btoa(strFromU8(findFile(fake.getUri(path)).bytes, true)),
     getFreeBytes: () => fake.freeBytes,
     addTemporaryFile(bytes) {
       const path = `tmp/${crypto.randomUUID()}`;
@@ -56,10 +61,9 @@ export function createFakeFiles(): FakeFiles {
     },
     openReader(uri) {
       const { bytes } = findFile(uri);
-      let offset = 0;
       return {
         sizeBytes: bytes.length,
-        read: (maxLength) => bytes.slice(offset, (offset += maxLength)),
+        readAt: (offset, length) => bytes.subarray(offset, offset + length),
         close: () => undefined,
       };
     },

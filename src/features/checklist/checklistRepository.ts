@@ -57,16 +57,16 @@ export async function insertInitialChecklist(session: Session): Promise<void> {
   await insertRows(session, checklistItems, INITIAL_CHECKLIST.items);
 }
 
-function serializeStructure({ categories, items }: Checklist): string {
+function serializeChecklist({ categories, items }: Checklist): string {
   return [...categories, ...items]
-    .map(({ id, name, sortOrder }) => `${id} ${sortOrder} ${name}`)
+    .map((entry) => JSON.stringify(entry, Object.keys(entry).sort()))
     .sort()
-    .join('\n');
+    .join();
 }
 
-/** True when the user has at most ticked the initial checklist. */
+/** True when the checklist is the initial one, with nothing edited or ticked. */
 export async function hasInitialChecklist(session: Session): Promise<boolean> {
-  return serializeStructure(await getChecklist(session)) === serializeStructure(INITIAL_CHECKLIST);
+  return serializeChecklist(await getChecklist(session)) === serializeChecklist(INITIAL_CHECKLIST);
 }
 
 export async function saveChecklistEntry(session: Session, entry: ChecklistEntry): Promise<void> {

@@ -5,7 +5,7 @@ import {
   isFutureDated,
   MAX_PLAUSIBLE_SPEED_MS,
 } from './fixRules';
-import { getBearingDeg } from '../../lib/geo';
+import { getBearingDeg, isValidPosition } from '../../lib/geo';
 import { MINUTE_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
 
@@ -15,10 +15,8 @@ const MAX_SERIES_GAP_MS = MINUTE_MS;
 /** Returns the valid, new fixes of `batch` in time order, with missing speed and heading derived. */
 type FixFilter = (batch: LocationFix[], nowMs: number) => LocationFix[];
 
-/** A receiver without a solution reports exactly 0, 0. The comparisons also reject NaN. */
-function isFixValid({ lat, lon, accuracyM, timestampMs }: LocationFix): boolean {
-  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  return isOnEarth && !(lat === 0 && lon === 0) && accuracyM > 0 && timestampMs > 0;
+function isFixValid(fix: LocationFix): boolean {
+  return isValidPosition(fix) && fix.accuracyM > 0 && fix.timestampMs > 0;
 }
 
 function deriveMotion(fix: LocationFix, earlierFix: LocationFix | undefined): LocationFix {

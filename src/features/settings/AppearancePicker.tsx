@@ -16,7 +16,7 @@ const APPEARANCE_ICONS: Record<Settings['appearance'], IconName> = {
 };
 
 export function AppearancePicker(): ReactElement {
-  const { updateSettings } = useSettingsStore();
+  const { setPreference } = useSettingsStore();
   const selectedAppearance = useSetting('appearance');
   return (
     <ListCard>
@@ -27,7 +27,7 @@ export function AppearancePicker(): ReactElement {
           title={t(`settings.appearances.${appearance}.name`)}
           subtitle={t(`settings.appearances.${appearance}.description`)}
           isSelected={appearance === selectedAppearance}
-          onPress={() => void updateSettings({ appearance })}
+          onPress={() => void setPreference({ appearance })}
         />
       ))}
     </ListCard>

@@ -6,7 +6,7 @@ import { LENGTH_UNITS } from '../../lib/units';
 import { SegmentedField } from '../../ui/Field';
 
 export function LengthUnitField({ hasHint }: { hasHint?: boolean }): ReactElement {
-  const { updateSettings } = useSettingsStore();
+  const { setPreference } = useSettingsStore();
   const value = useSetting('lengthUnit');
   return (
     <SegmentedField
@@ -15,7 +15,7 @@ export function LengthUnitField({ hasHint }: { hasHint?: boolean }): ReactElemen
       options={LENGTH_UNITS}
       getOptionLabel={(unit) => t(`units.names.${unit}`)}
       value={value}
-      onChange={(lengthUnit) => void updateSettings({ lengthUnit })}
+      onChange={(lengthUnit) => void setPreference({ lengthUnit })}
     />
   );
 }

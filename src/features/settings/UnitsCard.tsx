@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { SegmentedField } from '../../ui/Field';
 
 export function UnitsCard(): ReactElement {
-  const { updateSettings } = useSettingsStore();
+  const { setPreference } = useSettingsStore();
   const units = useUnits();
   return (
     <Card>
@@ -17,14 +17,14 @@ export function UnitsCard(): ReactElement {
         options={DISTANCE_UNITS}
         getOptionLabel={(unit) => t(`units.names.${unit}`)}
         value={units.distanceUnit}
-        onChange={(distanceUnit) => void updateSettings({ distanceUnit })}
+        onChange={(distanceUnit) => void setPreference({ distanceUnit })}
       />
       <SegmentedField
         label={t('settings.speed')}
         options={SPEED_UNITS}
         getOptionLabel={(unit) => t(`units.names.${unit}`)}
         value={units.speedUnit}
-        onChange={(speedUnit) => void updateSettings({ speedUnit })}
+        onChange={(speedUnit) => void setPreference({ speedUnit })}
       />
       <LengthUnitField hasHint />
     </Card>

@@ -13,6 +13,10 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   /** The favourite shown on Today. */
   favouriteStationId: z.string().nullable().catch(null),
+  /** True once the user has changed a preference after the first run. */
+  hasCustomSettings: z.boolean().catch(false),
+  lastBackupAtMs: z.number().nullable().catch(null),
+  firstChangeSinceBackupMs: z.number().nullable().catch(null),
   demoMode: z.boolean().catch(false),
   isExactAlarmHintDismissed: z.boolean().catch(false),
   /** A failure from the background that the banner has not shown yet. */

@@ -14,6 +14,8 @@ export interface SettingsStore extends StoreApi<Settings> {
   loadSettings: () => Promise<void>;
   /** Applies `changes` at once and then saves them. A failed save goes to the banner. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Like `updateSettings`, for a choice of the user's that a restore must not replace. */
+  setPreference: (changes: Partial<Settings>) => Promise<void>;
 }
 
 export function createSettingsStore(
@@ -42,7 +44,13 @@ export function createSettingsStore(
     );
   }
 
-  return { ...store, loadSettings, updateSettings };
+  return {
+    ...store,
+    loadSettings,
+    updateSettings,
+    setPreference: (changes) =>
+      updateSettings({ ...changes, hasCustomSettings: store.getState().hasCompletedFirstRun }),
+  };
 }
 
 export const [SettingsStoreContext, useSettingsStore] =

@@ -17,7 +17,7 @@ import { toSearchText } from '../../lib/searchText';
 type SpotRow = typeof waypoints.$inferSelect;
 /** The data model's Waypoint. Users know every category of it as a spot. */
 export type Spot = Omit<SpotRow, 'searchText'>;
-export type SpotPin = Pick<Spot, 'id' | 'name' | 'category' | 'lat' | 'lon'>;
+export type SpotPin = Pick<Spot, 'id' | 'name' | 'category' | 'lat' | 'lon' | 'isDemo'>;
 
 export function toSpotRow(spot: Spot): SpotRow {
   return {
@@ -74,9 +74,9 @@ export function listSpotPins(
   session: Session,
   [west, south, east, north]: Bounds,
 ): Promise<SpotPin[]> {
-  const { id, name, category, lat, lon } = waypoints;
+  const { id, name, category, lat, lon, isDemo } = waypoints;
   return session
-    .select({ id, name, category, lat, lon })
+    .select({ id, name, category, lat, lon, isDemo })
     .from(waypoints)
     .where(and(between(lat, south, north), matchLongitudes(west, east)));
 }
@@ -91,6 +91,17 @@ export async function listNearbySpots(
   return sort(
     pins.filter((pin) => getDistanceM(center, pin) <= radiusM),
     (pin) => getDistanceM(center, pin),
+  );
+}
+
+/** True when a real spot of this name lies within a metre, which allows for rounding in a file. */
+export async function hasSimilarSpot(
+  session: Session,
+  name: string,
+  position: Position,
+): Promise<boolean> {
+  return (await listNearbySpots(session, position, 1)).some(
+    (spot) => !spot.isDemo && toSearchText(spot.name) === toSearchText(name),
   );
 }
 

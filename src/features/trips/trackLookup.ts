@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lte, or } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, or } from 'drizzle-orm';
 
 import type { Session } from '../../db/database';
 import { trackPoints, trips } from '../../db/schema/trips';
@@ -51,4 +51,32 @@ export async function findTrackPosition(
   if (before.segmentIndex !== after.segmentIndex) return null;
   const fraction = (timeMs - before.timestampMs) / (after.timestampMs - before.timestampMs);
   return movePosition(before, getDistanceM(before, after) * fraction, getBearingDeg(before, after));
+}
+
+/** True when the track of a real trip begins at this time and position. */
+export async function hasTripStartingAt(
+  session: Session,
+  point: Position & { timestampMs: number },
+): Promise<boolean> {
+  const candidates = await session
+    .select({ id: trips.id })
+    .from(trips)
+    .where(
+      and(
+        eq(trips.status, 'ended'),
+        eq(trips.isDemo, false),
+        lte(trips.startedAtMs, point.timestampMs),
+        gte(trips.endedAtMs, point.timestampMs),
+      ),
+    );
+  for (const { id } of candidates) {
+    const [first] = await session
+      .select()
+      .from(trackPoints)
+      .where(eq(trackPoints.tripId, id))
+      .orderBy(trackPoints.timestampMs)
+      .limit(1);
+    if (first?.timestampMs === point.timestampMs && getDistanceM(first, point) < 1) return true;
+  }
+  return false;
 }

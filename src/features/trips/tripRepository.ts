@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { getTripSearchText } from './tripText';
 import type { Session } from '../../db/database';
@@ -74,6 +74,17 @@ export async function findTrip(session: Session, id: string): Promise<TripWithRo
     .where(eq(trips.id, id))
     .get();
   return trip ?? null;
+}
+
+export async function getTripNames(
+  session: Session,
+  ids: string[],
+): Promise<Map<string | null, string>> {
+  const rows = await session
+    .select({ id: trips.id, name: trips.name })
+    .from(trips)
+    .where(inArray(trips.id, ids));
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 /** Does nothing when the trip no longer exists: a pending autosave can follow its deletion. */

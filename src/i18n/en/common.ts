@@ -14,6 +14,7 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   name: 'Name',
+  no: 'No',
   none: 'None',
   notes: 'Notes',
   notForNavigation: 'Not for navigation. Carry official charts.',
@@ -24,6 +25,7 @@ export const common = {
   saved: 'Saved',
   seeAll: 'See all',
   undo: 'Undo',
+  yes: 'Yes',
 };
 
 export const tabs = {

@@ -7,19 +7,23 @@ import { location, map } from './location';
 import { about, demo, firstRun, logbook, settings, today } from './screens';
 import { spots } from './spots';
 import { notifications, reminders, sky, tides } from './tides';
+import { backup, exportMessages, gpxImport, restore, transfer } from './transfer';
 import { trips } from './trips';
 
 export const en = {
   about,
   anchor,
+  backup,
   boat,
   catches,
   checklist,
   common,
   demo,
   errors,
+  exports: exportMessages,
   firstRun,
   forms,
+  gpxImport,
   insights,
   instruments,
   location,
@@ -30,6 +34,7 @@ export const en = {
   offlineMaps,
   readiness,
   reminders,
+  restore,
   settings,
   sky,
   spots,
@@ -37,6 +42,7 @@ export const en = {
   tides,
   time,
   today,
+  transfer,
   trips,
   units,
 };

@@ -31,8 +31,7 @@ export function createTripBuilder(startedAtMs: number): TripBuilder {
         Infinity,
       );
       if (!fix) return [];
-      if (startsSegment && trip.track.lastPoint)
-        trip = resumeTrip(pauseTrip(trip, trip.lastFixAtMs), timestampMs);
+      if (startsSegment) trip = resumeTrip(pauseTrip(trip, trip.lastFixAtMs), timestampMs);
       const update = reduceTrip(trip, fix, Infinity);
       trip = update.trip;
       return update.newPoints;
