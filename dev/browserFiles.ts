@@ -1,6 +1,7 @@
 import { del, entries, set } from 'idb-keyval';
 
 import type { FakeFiles } from '../test/fakes/fakeFiles';
+import type { SharedFile } from '../test/fakes/fakeSharing';
 
 /** Makes the in-memory files survive a reload, and gives them URLs that the browser can load. */
 export async function persistFiles(files: FakeFiles): Promise<void> {
@@ -26,4 +27,13 @@ export async function chooseFile(files: FakeFiles, accept = ''): Promise<string 
   });
   const file = input.files?.[0];
   return file ? files.addTemporaryFile(new Uint8Array(await file.arrayBuffer())) : null;
+}
+
+export function downloadFile({ name, bytes }: SharedFile): void {
+  const href = URL.createObjectURL(new Blob([bytes.slice()]));
+  // A browser cannot print to a file unattended, so the PDF arrives as the HTML to print.
+  Object.assign(document.createElement('a'), {
+    href,
+    download: name.replace(/\.pdf$/, '.html'),
+  }).click();
 }

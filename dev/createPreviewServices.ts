@@ -1,5 +1,6 @@
 import { setAlarmAudible } from './alarmSound';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { chooseFile, downloadFile } from './browserFiles';
 import { BrowserMapView } from './map/BrowserMapView';
 import { registerCoastlineTiles } from './map/coastlineTiles';
 import { persistOfflinePacks } from './map/persistOfflinePacks';
@@ -16,6 +17,8 @@ export function createPreviewServices({
 }: Pick<Services, 'sqlite' | 'keyValue'>): PreviewServices {
   const device = createFakeDevice(sqlite);
   device.alarm.onSoundChange = setAlarmAudible;
+  device.sharing.pickFile = () => chooseFile(device.files);
+  device.sharing.onShare = downloadFile;
   Object.assign(device.photos, createBrowserPhotos(device.files));
   persistOfflinePacks(device.offlineMaps);
 

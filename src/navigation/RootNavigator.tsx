@@ -26,6 +26,10 @@ import type { StackParamList } from '../screens/routes';
 import { StationScreen } from '../screens/tides/StationScreen';
 import { TideReminderFormScreen } from '../screens/tides/TideReminderFormScreen';
 import { TideRemindersScreen } from '../screens/tides/TideRemindersScreen';
+import { BackupScreen } from '../screens/transfer/BackupScreen';
+import { ExportScreen } from '../screens/transfer/ExportScreen';
+import { ImportGpxScreen } from '../screens/transfer/ImportGpxScreen';
+import { RestoreScreen } from '../screens/transfer/RestoreScreen';
 import { useColors } from '../theme/theme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -45,8 +49,10 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="CatchDetail" component={CatchDetailScreen} />
             <Stack.Screen name="Checklist" component={ChecklistScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="KnownSpecies" component={KnownSpeciesScreen} />
             <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
@@ -61,6 +67,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="BoatForm" component={BoatFormScreen} />
               <Stack.Screen name="CatchForm" component={CatchFormScreen} />
               <Stack.Screen name="ChecklistEntryForm" component={ChecklistEntryFormScreen} />
+              <Stack.Screen name="ImportGpx" component={ImportGpxScreen} />
               <Stack.Screen name="MaintenanceForm" component={MaintenanceFormScreen} />
               <Stack.Screen name="SpotForm" component={SpotFormScreen} />
               <Stack.Screen name="TideReminderForm" component={TideReminderFormScreen} />
@@ -70,6 +77,12 @@ export function RootNavigator(): ReactElement {
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunScreen} />
         )}
+        <Stack.Screen
+          name="Restore"
+          component={RestoreScreen}
+          options={FORM_OPTIONS}
+          navigationKey={hasCompletedFirstRun ? 'app' : 'firstRun'}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={isSelected}
             label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}
           >
             <View

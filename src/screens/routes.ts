@@ -16,12 +16,13 @@ import type { MaintenanceDraft } from '../features/maintenance/useMaintenance';
 import type { SpotPin } from '../features/spots/spotRepository';
 import type { SpotDraft } from '../features/spots/useMarkSpot';
 import type { TideReminder } from '../features/tides/reminders/reminderRepository';
+import type { DataSetName } from '../workflows/export/dataSets';
 
 export type TabParamList = {
   Today: undefined;
   Map: { spot?: SpotPin } | undefined;
   Tides: undefined;
-  Logbook: undefined;
+  Logbook: { section?: DataSetName } | undefined;
   Boat: undefined;
 };
 
@@ -30,17 +31,21 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   About: undefined;
   AnchorWatch: undefined;
+  Backup: undefined;
   BoatForm: { boat: Boat | null };
   CatchDetail: { catchId: string };
   CatchForm: { draft: CatchDraft; isRestored?: boolean };
   Checklist: undefined;
   ChecklistEntryForm: { entry: ChecklistEntry };
+  Export: { dataSet: DataSetName };
+  ImportGpx: { uri: string };
   Insights: undefined;
   KnownSpecies: undefined;
   Maintenance: undefined;
   MaintenanceForm: MaintenanceDraft;
   OfflineMaps: undefined;
   Readiness: undefined;
+  Restore: { uri: string };
   Settings: undefined;
   SpotForm: { draft: SpotDraft };
   Station: { stationId: string };

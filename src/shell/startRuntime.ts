@@ -5,6 +5,7 @@ import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
 import { t } from '../i18n/translate';
 import { saveBackgroundFailure, showBackgroundFailure } from '../workflows/backgroundFailures';
+import { trackLogChanges } from '../workflows/backup/backupReminder';
 import { connectSampleTrip } from '../workflows/demo/sampleTrip';
 import { reconcileReminders } from '../workflows/reconcileReminders';
 import { refreshOutdatedStations } from '../workflows/refreshTides';
@@ -47,6 +48,7 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
     );
   }
   connectSampleTrip(runtime);
+  trackLogChanges(runtime);
 
   // The requirement is set first, or refreshing the access would stop a task that is running.
   await syncLocationTask(runtime);

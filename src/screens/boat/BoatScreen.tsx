@@ -8,12 +8,14 @@ import { useDueTasks } from '../../features/maintenance/useMaintenance';
 import { useOfflinePacks } from '../../features/offlineMaps/mapDownloader';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { useIsBackupDue } from '../../workflows/backup/backupReminder';
 import { ScreenScroll, TabScreen } from '../layout/Screen';
 import type { TabScreenProps } from '../routes';
 import { ChecklistRow, ReadinessRow } from './DepartureRows';
@@ -26,6 +28,7 @@ const MIN_TASK_ROW_COUNT = 3;
 export function BoatScreen({ navigation }: TabScreenProps<'Boat'>): ReactElement {
   const boat = useCurrentBoat();
   const packs = useOfflinePacks() ?? [];
+  const isBackupDue = useIsBackupDue();
   const tasks = useDueTasks();
   const { logAction } = useMaintenanceActions();
 
@@ -46,6 +49,15 @@ export function BoatScreen({ navigation }: TabScreenProps<'Boat'>): ReactElement
           <BoatCard
             boat={boat}
             onPress={() => navigation.navigate('BoatForm', { boat: boat?.isDemo ? null : boat })}
+          />
+        )}
+        {isBackupDue && (
+          <Banner
+            tone="warning"
+            icon="archive-outline"
+            title={t('backup.dueTitle')}
+            message={t('backup.dueMessage')}
+            action={{ label: t('backup.dueAction'), onPress: () => navigation.navigate('Backup') }}
           />
         )}
         <SectionHeader title={t('boat.beforeYouLeave')} />

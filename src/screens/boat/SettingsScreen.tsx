@@ -17,6 +17,7 @@ import { eraseAllData } from '../../workflows/eraseAllData';
 import { useRuntime } from '../../workflows/runtime';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
+import { useLastBackupText } from '../transfer/BackupScreen';
 
 function EraseButton(): ReactElement {
   const runtime = useRuntime();
@@ -55,6 +56,12 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         <AppearancePicker />
         <SectionHeader title={t('settings.yourData')} />
         <ListCard>
+          <ListRow
+            title={t('backup.title')}
+            subtitle={useLastBackupText()}
+            leading={<IconTile name="archive-outline" />}
+            onPress={() => navigation.navigate('Backup')}
+          />
           <ListRow
             title={t('demo.title')}
             subtitle={t(isSwitching ? 'demo.switching' : 'demo.description')}

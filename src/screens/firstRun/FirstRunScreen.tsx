@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDemoSwitch } from '../../workflows/demo/demoMode';
+import { useChooseFile } from '../transfer/useChooseFile';
 import { FirstRunHero } from './FirstRunHero';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
 import { useLocationTracker } from '../../features/location/locationTracker';
@@ -26,6 +27,7 @@ export function FirstRunScreen(): ReactElement {
   const { requestPermission } = useLocationTracker();
   const selectedDistanceUnit = useSetting('distanceUnit');
   const { setDemoMode, isSwitching } = useDemoSwitch();
+  const chooseBackup = useChooseFile('Restore');
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
@@ -76,6 +78,7 @@ export function FirstRunScreen(): ReactElement {
             isBusy={isSwitching}
             onPress={() => setDemoMode(true)}
           />
+          <Button variant="text" label={t('restore.choose')} onPress={chooseBackup} />
           <Caption align="center">{t('common.notForNavigation')}</Caption>
         </Column>
       </Column>

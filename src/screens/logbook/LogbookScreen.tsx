@@ -1,29 +1,30 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { DATA_SET_NAMES } from '../../workflows/export/dataSets';
 import { useMaintenanceActions } from '../boat/useMaintenanceActions';
 import { TabScreen } from '../layout/Screen';
 import type { TabScreenProps } from '../routes';
+import { useChooseFile } from '../transfer/useChooseFile';
 import { useAddCatchAction } from '../useAddCatchAction';
 import { CatchList } from './CatchList';
 import { MaintenanceList } from './MaintenanceList';
 import { SpotList, useAddSpot } from './SpotList';
 import { TripList } from './TripList';
 
-const SECTIONS = ['trips', 'catches', 'spots', 'maintenance'] as const;
-
-export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactElement {
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('trips');
+export function LogbookScreen({ navigation, route }: TabScreenProps<'Logbook'>): ReactElement {
+  const section = route.params?.section ?? 'trips';
   const addAction = {
     trips: null,
     catches: useAddCatchAction(),
     spots: useAddSpot(),
     maintenance: useMaintenanceActions().logAction,
   }[section];
+  const chooseGpx = useChooseFile('ImportGpx');
   return (
     <TabScreen
       title={t('tabs.Logbook')}
@@ -36,6 +37,18 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
             label={t('insights.title')}
             onPress={() => navigation.navigate('Insights')}
           />
+          <IconButton
+            icon="tray-arrow-down"
+            color="primary"
+            label={t('gpxImport.title')}
+            onPress={chooseGpx}
+          />
+          <IconButton
+            icon="export-variant"
+            color="primary"
+            label={t('exports.title')}
+            onPress={() => navigation.navigate('Export', { dataSet: section })}
+          />
         </>
       }
     >
@@ -43,10 +56,10 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
         <SegmentedControl
           isTabList
           label={t('tabs.Logbook')}
-          options={SECTIONS}
+          options={DATA_SET_NAMES}
           getOptionLabel={(option) => t(`logbook.sections.${option}`)}
           value={section}
-          onChange={setSection}
+          onChange={(option) => navigation.setParams({ section: option })}
         />
       </View>
       {section === 'trips' && <TripList />}

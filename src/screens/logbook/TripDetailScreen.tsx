@@ -8,6 +8,8 @@ import type { Spot } from '../../features/spots/spotRepository';
 import { SpotRow } from '../../features/spots/SpotRow';
 import { toSpotDraft } from '../../features/spots/useMarkSpot';
 import { useTripSpots } from '../../features/spots/useSpots';
+import { JobProgress } from '../../features/transfer/JobButton';
+import { useJob } from '../../features/transfer/useJob';
 import { RouteMap } from '../../features/trips/RouteMap';
 import { TripNotes } from '../../features/trips/TripNotes';
 import { TripStatistics } from '../../features/trips/TripStatistics';
@@ -21,6 +23,8 @@ import { Column } from '../../ui/Layout';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Caption, Text } from '../../ui/Text';
 import { useConfirmDeleteTrip } from '../../workflows/deleteTrip';
+import { exportTripGpx } from '../../workflows/export/exportRecords';
+import { useRuntime } from '../../workflows/runtime';
 import { DetailScreen, PendingRecordScreen } from '../layout/DetailScreen';
 import type { StackScreenProps } from '../routes';
 import { useAddCatchAction } from '../useAddCatchAction';
@@ -34,6 +38,10 @@ export function TripDetailScreen({
   const spots = useTripSpots(tripId);
   const catches = useTripCatches(tripId);
   const addCatchAction = useAddCatchAction(trip ?? undefined);
+  const runtime = useRuntime();
+  const exportJob = useJob(t('exports.failed'), async (reportProgress) => {
+    if (trip) await exportTripGpx(runtime, trip, reportProgress);
+  });
   const confirmDeleteTrip = useConfirmDeleteTrip(() => {
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -61,14 +69,24 @@ export function TripDetailScreen({
         />
       }
       actions={
-        <IconButton
-          variant="floating"
-          icon="pencil-outline"
-          label={t('trips.edit')}
-          onPress={() => navigation.navigate('TripForm', { tripId, name, startedAtMs })}
-        />
+        <>
+          <IconButton
+            variant="floating"
+            icon="export-variant"
+            label={t('exports.export', { format: 'GPX' })}
+            isBusy={exportJob.percentage !== null}
+            onPress={exportJob.startJob}
+          />
+          <IconButton
+            variant="floating"
+            icon="pencil-outline"
+            label={t('trips.edit')}
+            onPress={() => navigation.navigate('TripForm', { tripId, name, startedAtMs })}
+          />
+        </>
       }
     >
+      <JobProgress job={exportJob} />
       <Column>
         <Text role="heading" variant="heading">
           {name}

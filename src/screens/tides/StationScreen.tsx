@@ -40,14 +40,14 @@ import { useTideRefresh } from './useTideRefresh';
 const OUTLOOK_DAY_COUNT = 7;
 
 function ShowOnTodayButton({ stationId }: { stationId: string }): ReactElement | null {
-  const { updateSettings } = useSettingsStore();
+  const { setPreference } = useSettingsStore();
   const isFavourite = useFavouriteIds()?.includes(stationId);
   const isOnToday = useTodayStationId() === stationId;
   const showToast = useToast();
   if (!isFavourite || isOnToday) return null;
 
   function showOnToday(): void {
-    void updateSettings({ favouriteStationId: stationId });
+    void setPreference({ favouriteStationId: stationId });
     showToast(t('tides.shownOnToday'));
   }
 
