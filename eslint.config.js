@@ -32,7 +32,6 @@ const DEVICE_MODULES = [
   'expo-*',
   '!expo-font',
   '!expo-image',
-  '!expo-localization',
   '!expo-status-bar',
 ];
 

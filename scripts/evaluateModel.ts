@@ -1,21 +1,18 @@
 /** Evaluates the bundled species model on a directory that has one subdirectory for each label. */
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { compileFunction } from 'node:vm';
 
 import sharp from 'sharp';
 
-import { loadLiteRtModel } from '../dev/photos/liteRtModel';
+import { loadModelInNode } from './loadModelInNode';
 import {
   MODEL_INPUT_SIZE_PX,
   normalizePixels,
   rankLabels,
-  type RunModel,
   selectSuggestions,
   SPECIES_LABELS,
 } from '../src/lib/speciesModel';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const PHOTO_FILE_NAME = /\.(jpe?g|png|webp|gif)$/i;
 
 interface PhotoResult {
@@ -23,22 +20,6 @@ interface PhotoResult {
   /** The position of `label` among all labels, from 0. */
   rank: number;
   suggestedLabels: string[];
-}
-
-/** LiteRT.js loads its WebAssembly as in a web worker, so Node needs the worker's globals. */
-function loadModel(): Promise<RunModel> {
-  function importScripts(scriptPath: string): void {
-    const source = `${readFileSync(scriptPath, 'utf8')}\nself.ModuleFactory = ModuleFactory;`;
-    Reflect.apply(compileFunction(source, ['require', '__dirname']), undefined, [
-      require,
-      path.dirname(scriptPath),
-    ]);
-  }
-  Object.assign(globalThis, { self: globalThis, importScripts });
-  return loadLiteRtModel(
-    `${ROOT_DIRECTORY}/node_modules/@litertjs/core/wasm/`,
-    readFileSync(`${ROOT_DIRECTORY}/assets/model/species.tflite`),
-  );
 }
 
 function readPixels(photoPath: string): Promise<Buffer> {
@@ -62,7 +43,7 @@ function getFraction(
 
 async function evaluateModel(directory: string | undefined): Promise<void> {
   if (directory === undefined) throw new Error('Usage: npm run model:evaluate -- DIRECTORY');
-  const runModel = await loadModel();
+  const runModel = await loadModelInNode();
   const results: PhotoResult[] = [];
   for (const { name: label } of readdirSync(directory, { withFileTypes: true }).filter((entry) =>
     entry.isDirectory(),

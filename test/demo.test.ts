@@ -1,13 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
 
-import { LAND_RINGS } from '../dev/map/landRings';
-import { catches } from '../src/db/schema/catches';
-import { trackPoints } from '../src/db/schema/trips';
-import { waypoints } from '../src/db/schema/waypoints';
-import { findTrackPosition } from '../src/features/trips/trackLookup';
-import { getDistanceM, toLonLat } from '../src/lib/geo';
-import { setDemoMode } from '../src/workflows/demo/demoMode';
 import { launchWithWatch } from './factories/anchor';
 import { createFixesAt } from './factories/fixes';
 import { dumpDatabase, launchWithLog } from './factories/log';
@@ -20,6 +13,13 @@ import {
   listFiles,
   selectRows,
 } from './launchRuntime';
+import { LAND_RINGS } from '../dev/map/landRings';
+import { catches } from '../src/db/schema/catches';
+import { trackPoints } from '../src/db/schema/trips';
+import { waypoints } from '../src/db/schema/waypoints';
+import { findTrackPosition } from '../src/features/trips/trackLookup';
+import { getDistanceM, toLonLat } from '../src/lib/geo';
+import { setDemoMode } from '../src/workflows/demo/demoMode';
 
 const ROSE_ISLAND = { lat: 41.496, lon: -71.341 };
 const LAND = LAND_RINGS.map((ring) => polygon([ring]));

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FakeMapView } from './fakes/FakeMapView';
@@ -23,10 +24,12 @@ export async function runInApp(action = () => undefined) {
   }
 }
 
-export async function mountApp(runtime) {
+export async function mountApp(runtime, onProfilerCommit = () => undefined) {
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App runtime={runtime} />
+      <Profiler id="app" onRender={onProfilerCommit}>
+        <App runtime={runtime} />
+      </Profiler>
     </SafeAreaProvider>,
   );
   await runInApp();

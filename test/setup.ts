@@ -3,8 +3,6 @@ import { configure } from '@testing-library/react-native';
 
 import { NOW_MS } from './factories/fixes';
 
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
-
 notifyManager.setScheduler(queueMicrotask);
 configure({ asyncUtilTimeout: 5000 });
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { NotificationLists } from './NotificationLists';
 import { CONDITION_LABELS, type Conditions } from '../simulator/conditions';
 import { type Boat, DOCKED_BOAT } from '../simulator/simulatedBoat';
 import type { Simulator } from '../simulator/simulator';
-import { NotificationLists } from './NotificationLists';
 
 const BOAT_MODES: { mode: Boat['mode']; label: string }[] = [
   { mode: 'underway', label: 'Play route' },

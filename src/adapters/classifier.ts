@@ -3,10 +3,10 @@ import { File } from 'expo-file-system';
 import { decode } from 'jpeg-js';
 import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
+import { resizeImage } from './resizeImage';
 import { createSerialQueue } from '../lib/serialQueue';
 import { MODEL_INPUT_SIZE_PX, normalizePixels, selectSuggestions } from '../lib/speciesModel';
 import type { SpeciesClassifier } from '../services/photos';
-import { resizeImage } from './resizeImage';
 
 async function loadModel(): Promise<TfliteModel> {
   // An Android release build cannot load the result of `require` directly.

@@ -3,9 +3,9 @@ import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picke
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { resizeImage } from './resizeImage';
 import { fitImageSize } from '../lib/imageSize';
 import type { CameraViewProps, PhotoService } from '../services/photos';
-import { resizeImage } from './resizeImage';
 
 const JPEG_QUALITY = 0.8;
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { BackHandler, Linking, Platform } from 'react-native';
 
@@ -19,6 +20,7 @@ export function createSystemService(): SystemService {
 
   return {
     appVersion: nativeApplicationVersion ?? '',
+    uses24HourClock: getCalendars()[0].uses24hourClock === true,
     createUuid: randomUUID,
     hideSplashScreen: SplashScreen.hide,
     playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),

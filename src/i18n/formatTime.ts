@@ -1,11 +1,14 @@
-import { getCalendars } from 'expo-localization';
-
 import { createQuantity, type Quantity } from './formatQuantity';
 import { t } from './translate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time';
 import { getUtcOffsetMs, toWallClock } from '../lib/timeZone';
 
-const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock === true;
+let uses24HourClock = false;
+
+/** Called once at startup with the phone's setting. */
+export function setUses24HourClock(isEnabled: boolean): void {
+  uses24HourClock = isEnabled;
+}
 
 const DATE_STYLES = {
   /** Saturday, June 12 */
@@ -47,13 +50,13 @@ export function formatTime(timeMs: number, timeZone?: string): Quantity {
   const wallClock = toWallClock(timeMs, timeZone);
   const hour = wallClock.getUTCHours();
   const minutes = padTwoDigits(wallClock.getUTCMinutes());
-  if (USES_24_HOUR_CLOCK) return createQuantity(`${padTwoDigits(hour)}:${minutes}`, '');
+  if (uses24HourClock) return createQuantity(`${padTwoDigits(hour)}:${minutes}`, '');
   return createQuantity(`${hour % 12 || 12}:${minutes}`, t(hour < 12 ? 'time.am' : 'time.pm'));
 }
 
 /** Labels an hour from 0 to 24 on an axis. Only multiples of 6 carry AM or PM. */
 export function formatHour(hour: number): string {
-  if (USES_24_HOUR_CLOCK) return padTwoDigits(hour);
+  if (uses24HourClock) return padTwoDigits(hour);
   if (hour === 12) return t('time.noon');
   const period = t(hour % 24 < 12 ? 'time.am' : 'time.pm');
   return hour % 6 === 0 ? `${hour % 12 || 12} ${period}` : String(hour % 12);

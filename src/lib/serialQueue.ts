@@ -5,7 +5,8 @@ export function createSerialQueue(): SerialQueue {
   let lastTask: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
+    // Drops the result, which the queue would otherwise keep in memory.
+    lastTask = Promise.allSettled([result]).then(() => undefined);
     return result;
   };
 }

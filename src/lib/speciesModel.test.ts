@@ -3,8 +3,8 @@ import { copyFileSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import labels from '../../assets/model/labels.json';
 import { normalizePixels, selectSuggestions } from './speciesModel';
+import labels from '../../assets/model/labels.json';
 
 function selectLabels(confidences) {
   return selectSuggestions(labels.map((label) => confidences[label] ?? 0)).map(

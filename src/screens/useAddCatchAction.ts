@@ -1,8 +1,8 @@
+import { useStackNavigation } from './routes';
 import type { Trip } from '../features/trips/tripRepository';
 import { t } from '../i18n/translate';
 import type { Action } from '../ui/Button';
 import { useAddCatch } from '../workflows/catches/useAddCatch';
-import { useStackNavigation } from './routes';
 
 export function useAddCatchAction(endedTrip?: Trip): Action {
   const navigation = useStackNavigation();

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { AlarmService, BatteryService } from './alarm';
 import type { DatePickerProps } from './datePicker';
 import type { FileService } from './files';
@@ -10,8 +12,6 @@ import type { PhotoService, SpeciesClassifier } from './photos';
 import type { SharingService } from './sharing';
 import type { KeyValueService, SqliteService } from './storage';
 import type { AppStateService, SystemService } from './system';
-import type { ComponentType } from 'react';
-
 import { createRequiredContext } from '../lib/requiredContext';
 
 /** Everything that touches the device or the network. An entry point creates it. */

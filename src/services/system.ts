@@ -5,6 +5,7 @@ export interface AppStateService {
 
 export interface SystemService {
   appVersion: string;
+  uses24HourClock: boolean;
   createUuid: () => string;
   hideSplashScreen: () => void;
   playSuccessHaptic: () => void;

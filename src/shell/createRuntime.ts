@@ -7,12 +7,14 @@ import { createLocationTracker } from '../features/location/locationTracker';
 import { createMapDownloader } from '../features/offlineMaps/mapDownloader';
 import { createSettingsStore } from '../features/settings/settingsStore';
 import { createTripRecorder } from '../features/trips/recording/tripRecorder';
+import { setUses24HourClock } from '../i18n/formatTime';
 import { createSerialQueue } from '../lib/serialQueue';
 import type { Services } from '../services/services';
 import { handleFixes } from '../workflows/handleFixes';
 import type { Runtime } from '../workflows/runtime';
 
 export function createRuntime(services: Services): Runtime {
+  setUses24HourClock(services.system.uses24HourClock);
   const database = createDatabase(services.sqlite);
   const failures = createFailureStore();
   const settings = createSettingsStore(services.keyValue, failures);

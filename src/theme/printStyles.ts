@@ -18,6 +18,8 @@ export const PRINT_STYLES = `
   header .overline { color: ${colors.primary}; font-size: 9pt; }
   header dd { font-size: 18pt; }
   article { display: flex; gap: 14pt; padding: 10pt 0; border-top: 0.75pt solid ${colors.outline}; break-inside: avoid; }
+  section { break-inside: avoid; }
+  section:first-of-type { break-inside: auto; }
   article > div { flex: 1; }
   article.nested { margin-left: 110pt; padding: 4pt 0; gap: 8pt; }
   article.nested h2 { font-size: 10pt; }

@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { formatDate, formatTime } from '../i18n/formatTime';
-import { t } from '../i18n/translate';
-import { fromCalendarDate, toCalendarDate } from '../lib/calendarDate';
-import type { DatePickerProps } from '../services/datePicker';
-import { useServices } from '../services/services';
-import { radius, spacing } from '../theme/tokens';
 import { useCardStyle } from './Card';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -14,6 +8,12 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { formatDate, formatTime } from '../i18n/formatTime';
+import { t } from '../i18n/translate';
+import { fromCalendarDate, toCalendarDate } from '../lib/calendarDate';
+import type { DatePickerProps } from '../services/datePicker';
+import { useServices } from '../services/services';
+import { radius, spacing } from '../theme/tokens';
 
 interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'mode' | 'onChange'> {
   valueMs: number | null;

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { t } from '../i18n/translate';
 import { FormTextField } from './FormTextField';
+import { t } from '../i18n/translate';
 
 // The decimal pad lacks the space, slash and minus of "27 1/2" and "-0.4".
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';

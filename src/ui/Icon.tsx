@@ -1,9 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import { radius } from '../theme/tokens';
 import { Column } from './Layout';
 import { type ColorName, type Tone, tones, useColors } from '../theme/theme';
+import { radius } from '../theme/tokens';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useColors } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
 
 interface ToggleProps {
   label: string;

@@ -1,22 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { type Runtime, useRuntime } from './runtime';
+import { CATCHES_KEY, SPOTS_KEY, TRIPS_KEY } from '../db/queryKeys';
 import { deleteTripCatches } from '../features/catches/catchRepository';
 import { deletePhotos } from '../features/catches/photoFiles';
-import { CATCHES_KEY } from '../features/catches/useCatches';
-import { SPOTS_KEY } from '../features/spots/useSpots';
 import { deleteTrip, type Trip } from '../features/trips/tripRepository';
-import { TRIPS_KEY } from '../features/trips/useTrips';
 import { t } from '../i18n/translate';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { useToast } from '../ui/Toast';
-import { type Runtime, useRuntime } from './runtime';
 
 interface TripDeletion {
   tripId: string;
   deletesCatches: boolean;
 }
 
-export async function deleteTripFromLog(
+async function deleteTripFromLog(
   { database, failures, services }: Runtime,
   { tripId, deletesCatches }: TripDeletion,
 ): Promise<void> {

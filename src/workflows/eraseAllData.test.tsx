@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { eraseAllData } from './eraseAllData';
 import { createFixesAt, HARBOR } from '../../test/factories/fixes';
 import { dumpDatabase, launchWithLog } from '../../test/factories/log';
 import { deliverFixes, flushPromises, launchRuntime, listFiles } from '../../test/launchRuntime';
 import { openTab, pressButton, renderApp } from '../../test/renderApp';
 import { getAreaBounds } from '../features/offlineMaps/mapArea';
-import { eraseAllData } from './eraseAllData';
 
 describe('erasing during a trip and an alarm', () => {
   let runtime;

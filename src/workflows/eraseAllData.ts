@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import type { Runtime } from './runtime';
 import { ALL_TABLES } from '../db/allTables';
 import { storeCatchDraft } from '../features/catches/form/catchDraft';
 import { insertInitialChecklist } from '../features/checklist/checklistRepository';
 import { DEFAULT_SETTINGS } from '../features/settings/settings';
 import { DIRECTORIES } from '../services/files';
-import type { Runtime } from './runtime';
 
 /** Returns the app to its first run. Every step is idempotent, so Retry finishes a failed erase. */
 export async function eraseAllData(runtime: Runtime): Promise<void> {

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { TIDES_KEY } from '../db/queryKeys';
 import { useDatabaseQuery } from '../db/useDatabaseQuery';
 import { useChecklist } from '../features/checklist/useChecklist';
 import { useDeviceQuery } from '../features/device/useDeviceQuery';
@@ -10,7 +11,7 @@ import { estimateSizeBytes, getAreaBounds, getPackStatus } from '../features/off
 import { useOfflinePacks } from '../features/offlineMaps/mapDownloader';
 import { listCoverageEndsMs } from '../features/tides/data/tideRepository';
 import { getCoverageStatus } from '../features/tides/tide';
-import { TIDES_KEY, useFavouriteIds } from '../features/tides/useTides';
+import { useFavouriteIds } from '../features/tides/useTides';
 import { formatFileSize } from '../i18n/formatQuantity';
 import { formatDate } from '../i18n/formatTime';
 import { t } from '../i18n/translate';

@@ -1,3 +1,6 @@
+import { reconcileReminders } from './reconcileReminders';
+import { refreshStations } from './refreshTides';
+import { saveTideReminder } from './saveTideReminder';
 import { HARBOR } from '../../test/factories/fixes';
 import { createMaintenance } from '../../test/factories/log';
 import {
@@ -11,9 +14,6 @@ import {
 import { flushPromises, restartRuntime, selectRows } from '../../test/launchRuntime';
 import { tideReminders } from '../db/schema/tides';
 import { saveMaintenanceEntry } from '../features/maintenance/maintenanceRepository';
-import { reconcileReminders } from './reconcileReminders';
-import { refreshStations } from './refreshTides';
-import { saveTideReminder } from './saveTideReminder';
 
 let runtime;
 let notifications;

@@ -1,3 +1,5 @@
+import type { Runtime } from './runtime';
+import { FAVOURITES_KEY } from '../db/queryKeys';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
 import {
@@ -19,12 +21,10 @@ import {
   getNotificationStationId,
   listTideNotifications,
 } from '../features/tides/reminders/tideNotifications';
-import { FAVOURITES_KEY } from '../features/tides/useTides';
 import { t } from '../i18n/translate';
 import { toCalendarDate } from '../lib/calendarDate';
 import { SECOND_MS } from '../lib/time';
 import type { NotificationService, ScheduledNotification } from '../services/notifications';
-import type { Runtime } from './runtime';
 
 /** iOS keeps 64 pending notifications. The remaining slots belong to the anchor watch. */
 const MAX_REMINDER_COUNT = 55;

@@ -1,3 +1,4 @@
+import { downloadStationList, refreshStations } from './refreshTides';
 import {
   addFreshFavourite,
   launchWithFavourite,
@@ -10,7 +11,6 @@ import { flushPromises, selectRows } from '../../test/launchRuntime';
 import { tideStations } from '../db/schema/tides';
 import { getCacheStatus, getTide } from '../features/tides/tide';
 import { HOUR_MS } from '../lib/time';
-import { downloadStationList, refreshStations } from './refreshTides';
 
 let runtime;
 let network;

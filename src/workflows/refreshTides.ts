@@ -1,5 +1,8 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
+import { reconcileReminders } from './reconcileReminders';
+import { type Runtime, useRuntime } from './runtime';
+import { FAVOURITES_KEY, STATIONS_KEY, TIDES_KEY } from '../db/queryKeys';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
 import { runMutation } from '../features/errors/runMutation';
@@ -14,11 +17,8 @@ import {
   replacePredictions,
   replaceStations,
 } from '../features/tides/data/tideRepository';
-import { FAVOURITES_KEY, STATIONS_KEY, TIDES_KEY } from '../features/tides/useTides';
 import { t } from '../i18n/translate';
 import { HOUR_MS } from '../lib/time';
-import { reconcileReminders } from './reconcileReminders';
-import { type Runtime, useRuntime } from './runtime';
 
 const MAX_CACHE_AGE_MS = 12 * HOUR_MS;
 const REFRESH_KEY = ['refreshTides'];

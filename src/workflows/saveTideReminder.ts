@@ -1,10 +1,10 @@
-import { DEVICE_KEY } from '../features/device/useDeviceQuery';
-import { saveReminder, type TideReminder } from '../features/tides/reminders/reminderRepository';
-import { FAVOURITES_KEY } from '../features/tides/useTides';
-import { t } from '../i18n/translate';
 import { reconcileReminders } from './reconcileReminders';
 import { refreshOutdatedStations } from './refreshTides';
 import type { Runtime } from './runtime';
+import { FAVOURITES_KEY } from '../db/queryKeys';
+import { DEVICE_KEY } from '../features/device/useDeviceQuery';
+import { saveReminder, type TideReminder } from '../features/tides/reminders/reminderRepository';
+import { t } from '../i18n/translate';
 
 export const SAVE_REMINDER_META = {
   failureTitle: t('reminders.saveFailed'),

@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { BOAT_KEY, ENGINE_HOURS_FIELD } from '../features/boat/useBoat';
+import { reconcileReminders } from './reconcileReminders';
+import { useRuntime } from './runtime';
+import { BOAT_KEY } from '../db/queryKeys';
+import { ENGINE_HOURS_FIELD } from '../features/boat/useBoat';
 import { DEVICE_KEY } from '../features/device/useDeviceQuery';
 import { nameSchema, notesSchema } from '../features/forms/fieldSchemas';
 import { createNumberSchema, toNumberText } from '../features/forms/measurementFields';
@@ -16,8 +19,6 @@ import {
 import type { MaintenanceDraft } from '../features/maintenance/useMaintenance';
 import { t } from '../i18n/translate';
 import { toCalendarDate } from '../lib/calendarDate';
-import { reconcileReminders } from './reconcileReminders';
-import { useRuntime } from './runtime';
 
 const COST_FIELD = { max: 1_000_000 };
 const INTERVAL_FIELD = { ...ENGINE_HOURS_FIELD, min: 1 };

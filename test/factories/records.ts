@@ -1,7 +1,7 @@
+import { HARBOR } from './fixes';
 import { createEmptyCatch } from '../../src/features/catches/catchRecord';
 import { saveCatch } from '../../src/features/catches/catchRepository';
 import { storePhoto } from '../../src/features/catches/photoFiles';
-import { HARBOR } from './fixes';
 
 export function createSpot(overrides = {}) {
   return {

@@ -1,10 +1,10 @@
-import type { NetworkService } from '../../src/services/network';
 import {
   answerNoaaRequest,
   getRequestKind,
   type NoaaRequestKind,
   type NoaaResponse,
 } from './fakeNoaa';
+import type { NetworkService } from '../../src/services/network';
 
 export interface FakeNetwork extends NetworkService {
   isConnected: boolean;

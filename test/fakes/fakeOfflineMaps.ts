@@ -1,5 +1,5 @@
-import type { OfflineMapService, OfflinePack } from '../../src/services/offlineMaps';
 import type { FakeNetwork } from './fakeNetwork';
+import type { OfflineMapService, OfflinePack } from '../../src/services/offlineMaps';
 
 const PERCENT_PER_SECOND = 12.5;
 

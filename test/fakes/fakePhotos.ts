@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { CameraViewProps, PhotoService, SpeciesClassifier } from '../../src/services/photos';
 import type { FakeFiles } from './fakeFiles';
+import type { CameraViewProps, PhotoService, SpeciesClassifier } from '../../src/services/photos';
 
 export interface FakePhotos extends PhotoService {
   isCameraGranted: boolean;

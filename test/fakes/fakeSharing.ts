@@ -1,5 +1,5 @@
-import type { SharingService } from '../../src/services/sharing';
 import type { FakeFiles } from './fakeFiles';
+import type { SharingService } from '../../src/services/sharing';
 
 export interface SharedFile {
   name: string;

@@ -12,6 +12,7 @@ export function createFakeSystem(): FakeSystem {
     keepAwakeCount: 0,
     openedTargets: [],
     appVersion: version,
+    uses24HourClock: false,
     createUuid: () => crypto.randomUUID(),
     hideSplashScreen: () => undefined,
     playSuccessHaptic: () => undefined,

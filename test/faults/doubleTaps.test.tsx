@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { createFix } from '../factories/fixes';
+import { createGpx, createWaypointXml } from '../factories/gpx';
 import { dumpDatabase } from '../factories/log';
 import { launchWithFavourite } from '../factories/tides';
-import { createGpx, createWaypointXml } from '../factories/gpx';
 import { emitFixes, openTab, pressButton, renderApp, runInApp, typeText } from '../renderApp';
 
 it.each([

@@ -4,10 +4,10 @@ import { strToU8 } from 'fflate';
 import { HOUR_MS } from '../../src/lib/time';
 import { setDemoMode } from '../../src/workflows/demo/demoMode';
 import { createRun, NOW_MS } from '../factories/fixes';
+import { createGpx, createTrackXml, createWaypointXml } from '../factories/gpx';
 import { dumpDatabase, launchWithLog } from '../factories/log';
 import { addCatchWithPhoto } from '../factories/records';
 import { addFreshFavourite, SUBORDINATE_ID } from '../factories/tides';
-import { createGpx, createTrackXml, createWaypointXml } from '../factories/gpx';
 import { createBackupBytes } from '../factories/transfer';
 import {
   createTestServices,

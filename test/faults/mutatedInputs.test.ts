@@ -4,9 +4,9 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { ExplainedError } from '../../src/features/errors/describeError';
 import { fetchPredictions } from '../../src/features/tides/data/noaaClient';
 import { createRun } from '../factories/fixes';
+import { createGpx, createTrackXml, createWaypointXml } from '../factories/gpx';
 import { launchWithLog } from '../factories/log';
 import { FIXED_HILO_RESPONSE, getStation, SUBORDINATE_ID } from '../factories/tides';
-import { createGpx, createTrackXml, createWaypointXml } from '../factories/gpx';
 import { createBackupBytes, importText, restoreBytes } from '../factories/transfer';
 import { launchRuntime } from '../launchRuntime';
 

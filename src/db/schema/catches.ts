@@ -1,8 +1,8 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Suggestion } from '../../lib/speciesModel';
 import { trips } from './trips';
 import { waypoints } from './waypoints';
+import type { Suggestion } from '../../lib/speciesModel';
 
 export const CONTEXT_PARTS = ['position', 'spot', 'tide', 'trip'] as const;
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { Route } from '../../lib/route';
 import { boats } from './boats';
+import type { Route } from '../../lib/route';
 
 export const trips = sqliteTable(
   'trips',

@@ -1,9 +1,9 @@
+import type { AlarmMessage } from './anchorText';
 import { t } from '../../i18n/translate';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { SECOND_MS } from '../../lib/time';
 import type { Services } from '../../services/services';
 import { type FailureStore, runWithBanner } from '../errors/failureStore';
-import type { AlarmMessage } from './anchorText';
 
 export const ANCHOR_NOTIFICATION_PREFIX = 'anchor:';
 const NOTIFICATION_ID = `${ANCHOR_NOTIFICATION_PREFIX}alarm`;

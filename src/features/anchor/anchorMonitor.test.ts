@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { getDriftM } from './anchorWatch';
 import { launchWithWatch, listDeliveredTitles } from '../../../test/factories/anchor';
 import { createFix, createFixesAt, HARBOR, NOW_MS } from '../../../test/factories/fixes';
 import { deliverFixes, flushPromises, restartRuntime } from '../../../test/launchRuntime';
 import { movePosition } from '../../lib/geo';
 import { HOUR_MS } from '../../lib/time';
-import { getDriftM } from './anchorWatch';
 
 let runtime;
 

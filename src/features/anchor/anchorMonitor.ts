@@ -1,14 +1,5 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Database } from '../../db/database';
-import { t } from '../../i18n/translate';
-import { createRequiredContext } from '../../lib/requiredContext';
-import { createSerialQueue } from '../../lib/serialQueue';
-import { SECOND_MS } from '../../lib/time';
-import type { LocationFix } from '../../services/location';
-import type { Services } from '../../services/services';
-import { type FailureStore, runWithBanner } from '../errors/failureStore';
-import type { SettingsStore } from '../settings/settingsStore';
 import { createAlarmChannels } from './alarmChannels';
 import { findWatch, replaceWatch } from './anchorRepository';
 import { describeAlarm } from './anchorText';
@@ -23,6 +14,15 @@ import {
 } from './anchorWatch';
 import { isBatteryLow, notifyLowBattery } from './batteryWarning';
 import { createWatchdog } from './watchdog';
+import type { Database } from '../../db/database';
+import { t } from '../../i18n/translate';
+import { createRequiredContext } from '../../lib/requiredContext';
+import { createSerialQueue } from '../../lib/serialQueue';
+import { SECOND_MS } from '../../lib/time';
+import type { LocationFix } from '../../services/location';
+import type { Services } from '../../services/services';
+import { type FailureStore, runWithBanner } from '../errors/failureStore';
+import type { SettingsStore } from '../settings/settingsStore';
 
 const BATTERY_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 const TEST_MESSAGE = { title: t('anchor.testTitle'), body: t('anchor.testBody') };

@@ -1,6 +1,6 @@
+import type { AnchorWatch } from './anchorWatch';
 import type { Session } from '../../db/database';
 import { anchorWatches } from '../../db/schema/anchor';
-import type { AnchorWatch } from './anchorWatch';
 
 export async function findWatch(session: Session): Promise<AnchorWatch | null> {
   const row = await session.select().from(anchorWatches).get();

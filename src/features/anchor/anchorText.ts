@@ -1,8 +1,8 @@
+import { type AnchorWatch, getDriftM } from './anchorWatch';
 import { formatLength } from '../../i18n/formatQuantity';
 import { formatTime } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { LengthUnit } from '../../lib/units';
-import { type AnchorWatch, getDriftM } from './anchorWatch';
 
 export interface AlarmMessage {
   title: string;

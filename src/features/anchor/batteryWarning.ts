@@ -1,6 +1,6 @@
+import { ANCHOR_NOTIFICATION_PREFIX } from './alarmChannels';
 import { t } from '../../i18n/translate';
 import type { Services } from '../../services/services';
-import { ANCHOR_NOTIFICATION_PREFIX } from './alarmChannels';
 
 const LOW_BATTERY_LEVEL = 0.2;
 

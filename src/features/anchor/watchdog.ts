@@ -1,9 +1,9 @@
+import { ANCHOR_NOTIFICATION_PREFIX } from './alarmChannels';
+import { type AnchorWatch, GPS_TIMEOUT_MS, SILENCE_DURATION_MS } from './anchorWatch';
 import { t } from '../../i18n/translate';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { SECOND_MS } from '../../lib/time';
 import type { NotificationService } from '../../services/notifications';
-import { ANCHOR_NOTIFICATION_PREFIX } from './alarmChannels';
-import { type AnchorWatch, GPS_TIMEOUT_MS, SILENCE_DURATION_MS } from './anchorWatch';
 
 const POSTPONE_INTERVAL_MS = 30 * SECOND_MS;
 const DELAYS_SEC = [90, 105, 120, 150, 180, 300, 600];

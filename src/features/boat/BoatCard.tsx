@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Boat } from './boatRepository';
 import { formatEngineHours, formatMeasurement } from '../../i18n/formatQuantity';
 import { joinDetails, t } from '../../i18n/translate';
 import { UNIT_FAMILIES } from '../../lib/units';
@@ -12,7 +13,6 @@ import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useSetting } from '../settings/settingsStore';
-import type { Boat } from './boatRepository';
 
 export function BoatCard({
   boat,

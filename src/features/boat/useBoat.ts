@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { type Boat, findCurrentBoat, saveBoat } from './boatRepository';
 import { useDatabase } from '../../db/database';
+import { BOAT_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { t } from '../../i18n/translate';
 import { UNIT_FAMILIES } from '../../lib/units';
@@ -10,10 +12,7 @@ import { nameSchema, notesSchema, optionalNameSchema } from '../forms/fieldSchem
 import { createNumberSchema, type NumberField, toNumberText } from '../forms/measurementFields';
 import { type SaveForm, useSaveForm } from '../forms/useSaveForm';
 import { useSetting } from '../settings/settingsStore';
-import { type Boat, findCurrentBoat, saveBoat } from './boatRepository';
 
-/** Covers the boat and its maintenance, which depend on each other through the hour meter. */
-export const BOAT_KEY = 'boat';
 export const ENGINE_HOURS_FIELD: NumberField = { max: 99_999 };
 
 const EMPTY_BOAT = {

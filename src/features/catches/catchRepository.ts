@@ -1,11 +1,11 @@
 import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 
+import type { Catch } from './catchRecord';
 import type { Session } from '../../db/database';
 import { matchOlderRows, matchSearchQuery, PAGE_SIZE, type PageCursor } from '../../db/listQuery';
 import { catches } from '../../db/schema/catches';
 import { formatDate } from '../../i18n/formatTime';
 import { toSearchText } from '../../lib/searchText';
-import type { Catch } from './catchRecord';
 
 const RECENT_CATCH_COUNT = 50;
 

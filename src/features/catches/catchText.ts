@@ -1,9 +1,9 @@
+import type { Catch } from './catchRecord';
 import { gameFish } from '../../i18n/en/gameFish';
 import { formatMeasurement, formatTideHeight } from '../../i18n/formatQuantity';
 import { joinDetails, t } from '../../i18n/translate';
 import { toSearchText, toSearchWords } from '../../lib/searchText';
 import { type LengthUnit, UNIT_FAMILIES } from '../../lib/units';
-import type { Catch } from './catchRecord';
 
 const MAX_COMPLETION_COUNT = 5;
 

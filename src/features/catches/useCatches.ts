@@ -1,11 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useDatabase } from '../../db/database';
-import { useDatabaseQuery } from '../../db/useDatabaseQuery';
-import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
-import { t } from '../../i18n/translate';
-import { useServices } from '../../services/services';
-import { useFailureStore } from '../errors/failureStore';
 import type { Catch } from './catchRecord';
 import {
   countTripCatches,
@@ -16,8 +10,13 @@ import {
   listTripCatches,
 } from './catchRepository';
 import { deletePhotos } from './photoFiles';
-
-export const CATCHES_KEY = 'catches';
+import { useDatabase } from '../../db/database';
+import { CATCHES_KEY } from '../../db/queryKeys';
+import { useDatabaseQuery } from '../../db/useDatabaseQuery';
+import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
+import { t } from '../../i18n/translate';
+import { useServices } from '../../services/services';
+import { useFailureStore } from '../errors/failureStore';
 
 export function useCatchList(): PagedRows<Catch> {
   return usePagedRows(CATCHES_KEY, listCatches, (record) => record.caughtAtMs);

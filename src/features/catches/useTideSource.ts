@@ -1,9 +1,9 @@
+import type { Catch } from './catchRecord';
+import { STATIONS_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { joinDetails, t } from '../../i18n/translate';
 import { findStation } from '../tides/data/tideRepository';
 import { getStationTitle } from '../tides/stationName';
-import { STATIONS_KEY } from '../tides/useTides';
-import type { Catch } from './catchRecord';
 
 /** Returns the caption of a catch's tide: "Tide · Newport, RI · Estimated". */
 export function useTideSource({ tideStationId, isTideEstimated }: Catch): string {

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
 
+import {
+  type Checklist,
+  type ChecklistEntry,
+  isChecklistItem,
+  swapChecklistEntries,
+} from './checklistRepository';
+import { useChecklistWrite } from './useChecklist';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
 import { useColors } from '../../theme/theme';
@@ -9,13 +16,6 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
-import {
-  type Checklist,
-  type ChecklistEntry,
-  isChecklistItem,
-  swapChecklistEntries,
-} from './checklistRepository';
-import { useChecklistWrite } from './useChecklist';
 
 type OpenForm = (entry: ChecklistEntry) => void;
 

@@ -1,6 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import {
+  type Checklist,
+  type ChecklistItem,
+  resetChecklist,
+  setItemDone,
+} from './checklistRepository';
+import { getProgress, useChecklistWrite } from './useChecklist';
 import { createQuantity } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
@@ -15,13 +22,6 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import {
-  type Checklist,
-  type ChecklistItem,
-  resetChecklist,
-  setItemDone,
-} from './checklistRepository';
-import { getProgress, useChecklistWrite } from './useChecklist';
 
 function ItemRow({ item: { id, name, isDone } }: { item: ChecklistItem }): ReactElement {
   const setDone = useChecklistWrite(setItemDone, useServices().system.playSuccessHaptic);

@@ -1,17 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { type Checklist, type ChecklistItem, getChecklist } from './checklistRepository';
 import { type Session, useDatabase } from '../../db/database';
+import { CHECKLIST_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { t } from '../../i18n/translate';
-import { type Checklist, type ChecklistItem, getChecklist } from './checklistRepository';
 
 export const CHECKLIST_META = {
   failureTitle: t('checklist.saveFailed'),
-  invalidates: ['checklist'],
+  invalidates: [CHECKLIST_KEY],
 };
 
 export function useChecklist(): Checklist | undefined {
-  return useDatabaseQuery(CHECKLIST_META.invalidates, getChecklist);
+  return useDatabaseQuery([CHECKLIST_KEY], getChecklist);
 }
 
 /** Binds a function of the checklist repository to a transaction and the error banner. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useCreateSettingsAction } from './useSettingsAction';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
 import { Banner } from '../../ui/Banner';
 import { useSetting, useSettingsStore } from '../settings/settingsStore';
-import { useCreateSettingsAction } from './useSettingsAction';
 
 /** Leads to Android's exact-alarm access. It cannot be queried, so the user dismisses the banner. */
 export function ExactAlarmBanner({ message }: { message: string }): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useNotificationAccess } from './useDeviceQuery';
+import { useCreateSettingsAction } from './useSettingsAction';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
 import { Banner } from '../../ui/Banner';
-import { useNotificationAccess } from './useDeviceQuery';
-import { useCreateSettingsAction } from './useSettingsAction';
 
 /** Shows `message`, which says what does not work, while notifications are not allowed. */
 export function NotificationsOffBanner({ message }: { message: string }): ReactElement | null {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type CatchInsights, HOURS_PER_BUCKET } from './insightsRepository';
 import { formatHour } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import { type ColorName, useColors } from '../../theme/theme';
@@ -8,7 +9,6 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Caption, Text } from '../../ui/Text';
-import { type CatchInsights, HOURS_PER_BUCKET } from './insightsRepository';
 
 const MAX_COLUMN_HEIGHT = 80;
 const AXIS_HOURS = [0, 6, 12, 18, 24];

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useSetting } from '../settings/settingsStore';
 import { useAccessProblem, useGetAccessAction } from './useLocationAccess';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
+import { useSetting } from '../settings/settingsStore';
 
 export function LocationAccessBanner({
   isQuietInDemo = false,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { InputProps } from '../../ui/Input';
 import { useGetCurrentPosition, useGpsStatus, useLocationUpdates } from './useLocation';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';
 import { IconButton } from '../../ui/IconButton';
+import type { InputProps } from '../../ui/Input';
 
 function CurrentPositionButton({
   onPosition,

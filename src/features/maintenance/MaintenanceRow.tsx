@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { describeDue, type DueState } from './dueRules';
+import type { MaintenanceEntry } from './maintenanceRepository';
 import { formatCost, formatEngineHours } from '../../i18n/formatQuantity';
 import { formatDate } from '../../i18n/formatTime';
 import { joinDetails } from '../../i18n/translate';
@@ -9,8 +11,6 @@ import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
-import { describeDue, type DueState } from './dueRules';
-import type { MaintenanceEntry } from './maintenanceRepository';
 
 const STATUS_TONES: Record<DueState['status'], Tone> = {
   overdue: 'error',

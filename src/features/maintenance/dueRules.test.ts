@@ -1,5 +1,5 @@
-import { createMaintenance } from '../../../test/factories/log';
 import { getDueState } from './dueRules';
+import { createMaintenance } from '../../../test/factories/log';
 
 const OIL_EVERY_100_HOURS = { engineHours: 120, intervalHours: 100 };
 

@@ -1,9 +1,9 @@
+import type { MaintenanceEntry, OpenTask } from './maintenanceRepository';
 import { formatEngineHours } from '../../i18n/formatQuantity';
 import { formatDate } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import { addDays, countDaysBetween, fromCalendarDate } from '../../lib/calendarDate';
 import type { ScheduledNotification } from '../../services/notifications';
-import type { MaintenanceEntry, OpenTask } from './maintenanceRepository';
 
 export const MAINTENANCE_NOTIFICATION_PREFIX = 'maintenance:';
 const UPCOMING_DAY_COUNT = 30;

@@ -1,11 +1,5 @@
 import { sort } from 'd3-array';
 
-import { useDatabaseQuery } from '../../db/useDatabaseQuery';
-import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
-import { fromCalendarDate, toCalendarDate } from '../../lib/calendarDate';
-import { useClock } from '../../lib/clock';
-import { useServices } from '../../services/services';
-import { BOAT_KEY } from '../boat/useBoat';
 import { createMaintenanceEntry, type DueState, getDueState, repeatTask } from './dueRules';
 import {
   getMeterHours,
@@ -14,6 +8,12 @@ import {
   type MaintenanceEntry,
   type OpenTask,
 } from './maintenanceRepository';
+import { BOAT_KEY } from '../../db/queryKeys';
+import { useDatabaseQuery } from '../../db/useDatabaseQuery';
+import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
+import { fromCalendarDate, toCalendarDate } from '../../lib/calendarDate';
+import { useClock } from '../../lib/clock';
+import { useServices } from '../../services/services';
 
 const STATUS_ORDER: DueState['status'][] = ['overdue', 'upcoming', 'later'];
 

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { getPackStatus, type PackStatus } from './mapArea';
+import { useMapDownloader } from './mapDownloader';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { formatAge } from '../../i18n/formatTime';
 import { joinDetails, t } from '../../i18n/translate';
@@ -13,8 +15,6 @@ import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StatusChip } from '../../ui/StatusChip';
 import { Caption, Text } from '../../ui/Text';
-import { getPackStatus, type PackStatus } from './mapArea';
-import { useMapDownloader } from './mapDownloader';
 
 const STATUS_TONES: Record<PackStatus, Tone> = {
   downloading: 'primary',

@@ -1,7 +1,7 @@
+import { estimateSizeBytes, getAreaBounds, getPackStatus } from './mapArea';
 import { HARBOR } from '../../../test/factories/fixes';
 import { launchRuntime, restartRuntime } from '../../../test/launchRuntime';
 import { DAY_MS } from '../../lib/time';
-import { estimateSizeBytes, getAreaBounds, getPackStatus } from './mapArea';
 
 const AREA = { name: 'Newport', bounds: getAreaBounds(HARBOR) };
 let runtime;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { AREA_ZOOMS, estimateSizeBytes } from './mapArea';
 import { t } from '../../i18n/translate';
 import { createRequiredContext } from '../../lib/requiredContext';
 import { createSerialQueue } from '../../lib/serialQueue';
@@ -9,7 +10,6 @@ import type { Services } from '../../services/services';
 import { assertFreeSpace } from '../device/freeSpace';
 import { ExplainedError } from '../errors/describeError';
 import { type FailureStore, runWithBanner } from '../errors/failureStore';
-import { AREA_ZOOMS, estimateSizeBytes } from './mapArea';
 
 const POLL_INTERVAL_MS = SECOND_MS;
 /** Counted in polls and not in time, because timers stop while the app is in the background. */
@@ -68,14 +68,12 @@ export function createMapDownloader(
       if (pollCount < STALL_POLL_COUNT) continue;
       stalledPollCounts.delete(progressKey);
       await offlineMaps.pausePack(id);
-      failures
-        .getState()
-        .addFailure({
-          id,
-          title: t('offlineMaps.downloadFailed'),
-          reason: t('offlineMaps.stalled'),
-          retry: () => resumePack(id),
-        });
+      failures.getState().addFailure({
+        id,
+        title: t('offlineMaps.downloadFailed'),
+        reason: t('offlineMaps.stalled'),
+        retry: () => resumePack(id),
+      });
     }
   }
 

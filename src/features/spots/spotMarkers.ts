@@ -1,6 +1,6 @@
 import { CATEGORY_STYLES } from './spotCategories';
 import { listSpotPins, type SpotPin } from './spotRepository';
-import { SPOTS_KEY } from './useSpots';
+import { SPOTS_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { t } from '../../i18n/translate';
 import type { Bounds } from '../../lib/geo';

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { SpotCategory } from './spotCategories';
 import { saveSpot, type Spot } from './spotRepository';
-import { SPOTS_KEY, useDeleteSpot } from './useSpots';
+import { useDeleteSpot } from './useSpots';
 import { useDatabase } from '../../db/database';
+import { SPOTS_KEY } from '../../db/queryKeys';
 import { formatDate, formatTime } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';

@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 
 import { deleteSpot, findSpot, listSpots, listTripSpots, type Spot } from './spotRepository';
 import { useDatabase } from '../../db/database';
+import { SPOTS_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
 import { t } from '../../i18n/translate';
-
-export const SPOTS_KEY = 'spots';
 
 export function useSpotList(): PagedRows<Spot> {
   return usePagedRows(SPOTS_KEY, listSpots, (spot) => spot.createdAtMs);

@@ -1,8 +1,8 @@
 import { pairs } from 'd3-array';
 
-import { HOUR_MS, type TimeRange, widenRange } from '../../lib/time';
 import { listTideEvents, EVENT_SEARCH_MARGIN_MS } from './tide';
 import type { StationTides } from './tideTypes';
+import { HOUR_MS, type TimeRange, widenRange } from '../../lib/time';
 
 export interface FishingWindow extends TimeRange {
   kind: 'turn' | 'flow';

@@ -1,10 +1,10 @@
 import { degreesToRadians } from '@turf/helpers';
 import { least, sort } from 'd3-array';
 
+import type { Station } from './tideTypes';
 import { stationSynonyms } from '../../i18n/en/stationSynonyms';
 import { type Position, unwrapLongitude } from '../../lib/geo';
 import { toSearchWords } from '../../lib/searchText';
-import type { Station } from './tideTypes';
 
 /** Returns a function that ranks stations by distance from `origin`, without trigonometry. */
 function createDistanceRanker(origin: Position): (station: Station) => number {

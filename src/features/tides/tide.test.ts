@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { createEvent, createTides, getStation } from '../../../test/factories/tides';
-import { DAY_MS, HOUR_MS } from '../../lib/time';
-import { getDayRange } from '../../lib/timeZone';
 import { estimateEvents } from './data/estimates';
 import { listFishingWindows } from './fishingWindows';
 import { getDaylight, getMoonPhase, listNightRanges } from './sky';
 import { getCacheStatus, getTide, listTideEvents } from './tide';
+import { createEvent, createTides, getStation } from '../../../test/factories/tides';
+import { DAY_MS, HOUR_MS } from '../../lib/time';
+import { getDayRange } from '../../lib/timeZone';
 
 const LOW = createEvent('low', '2027-06-11T19:27-04:00', 0);
 const HIGH = createEvent('high', '2027-06-12T01:40-04:00', 1.2);

@@ -1,11 +1,11 @@
+import type { CacheStatus, TideTrend } from './tide';
+import type { StationTides, TideEvent } from './tideTypes';
 import { formatTideHeight } from '../../i18n/formatQuantity';
 import { formatAge, formatTime } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { LengthUnit } from '../../lib/units';
 import type { Tone } from '../../theme/theme';
 import type { IconName } from '../../ui/Icon';
-import type { CacheStatus, TideTrend } from './tide';
-import type { StationTides, TideEvent } from './tideTypes';
 
 export const TREND_ICONS: Record<TideTrend, IconName> = {
   rising: 'arrow-top-right',

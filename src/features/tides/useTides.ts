@@ -1,13 +1,9 @@
+import { FAVOURITES_KEY, STATIONS_KEY, TIDES_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { useSetting } from '../settings/settingsStore';
 import { findStationTides, listFavouriteIds, listStations } from './data/tideRepository';
 import { listReminders, type TideReminder } from './reminders/reminderRepository';
 import type { Station, StationTides } from './tideTypes';
-
-export const STATIONS_KEY = 'stations';
-export const TIDES_KEY = 'tides';
-/** Covers the favourites and their reminders. */
-export const FAVOURITES_KEY = 'favourites';
 
 export function useStations(): Station[] | undefined {
   return useDatabaseQuery([STATIONS_KEY], listStations);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Job } from './useJob';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
 import type { IconName } from '../../ui/Icon';
@@ -7,7 +8,6 @@ import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useKeepAwake } from '../../ui/useKeepAwake';
-import type { Job } from './useJob';
 
 export function JobProgress({ job: { percentage, cancelJob } }: { job: Job }): ReactElement | null {
   // The phone suspends the app, and so the job, when the screen locks.

@@ -1,8 +1,8 @@
+import { createGpxParser, type GpxElement } from './gpxParser';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
 import type { FileReader } from '../../services/files';
 import { ExplainedError } from '../errors/describeError';
-import { createGpxParser, type GpxElement } from './gpxParser';
 
 const MAX_FILE_BYTES = 100e6;
 const CHUNK_BYTES = 32_768;

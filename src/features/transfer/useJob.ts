@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { createProgressReporter, type ReportProgress } from './job';
 import { getMutationFailureId } from '../errors/createQueryClient';
 import { useFailureStore } from '../errors/failureStore';
-import { createProgressReporter, type ReportProgress } from './job';
 
 export interface Job {
   startJob: () => void;

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { type Trip, updateTripText } from './tripRepository';
-import { TRIPS_KEY } from './useTrips';
 import { useDatabase } from '../../db/database';
+import { TRIPS_KEY } from '../../db/queryKeys';
 import { t } from '../../i18n/translate';
 import { Input } from '../../ui/Input';
 import { Column } from '../../ui/Layout';

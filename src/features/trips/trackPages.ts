@@ -1,8 +1,8 @@
 import { and, between, eq, max, min, sql } from 'drizzle-orm';
 
+import type { TrackPoint } from './recording/track';
 import type { Database } from '../../db/database';
 import { trackPoints } from '../../db/schema/trips';
-import type { TrackPoint } from './recording/track';
 
 const POINTS_PER_PAGE = 1000;
 

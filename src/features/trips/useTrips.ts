@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { TRIPS_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
 import { t } from '../../i18n/translate';
@@ -15,8 +16,6 @@ import {
   type TripTotals,
   type TripWithRoute,
 } from './tripRepository';
-
-export const TRIPS_KEY = 'trips';
 
 export function useTripList(): PagedRows<Trip> {
   return usePagedRows(TRIPS_KEY, listTrips, (trip) => trip.startedAtMs);

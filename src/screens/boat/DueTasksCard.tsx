@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useMaintenanceActions } from './useMaintenanceActions';
 import { MaintenanceRow } from '../../features/maintenance/MaintenanceRow';
 import type { DueTask } from '../../features/maintenance/useMaintenance';
 import { ListCard } from '../../ui/Card';
-import { useMaintenanceActions } from './useMaintenanceActions';
 
 export function DueTasksCard({ tasks }: { tasks: DueTask[] }): ReactElement | null {
   const { openDueTask } = useMaintenanceActions();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useMaintenanceActions } from './useMaintenanceActions';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../../ui/IconButton';
 import { StackScreen } from '../layout/Screen';
 import { MaintenanceList } from '../logbook/MaintenanceList';
-import { useMaintenanceActions } from './useMaintenanceActions';
 
 export function MaintenanceScreen(): ReactElement {
   const { logAction } = useMaintenanceActions();

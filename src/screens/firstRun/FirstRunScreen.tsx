@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDemoSwitch } from '../../workflows/demo/demoMode';
-import { useChooseFile } from '../transfer/useChooseFile';
 import { FirstRunHero } from './FirstRunHero';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
 import { useLocationTracker } from '../../features/location/locationTracker';
@@ -21,6 +19,8 @@ import { IconTile } from '../../ui/Icon';
 import { Column } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { Caption } from '../../ui/Text';
+import { useDemoSwitch } from '../../workflows/demo/demoMode';
+import { useChooseFile } from '../transfer/useChooseFile';
 
 export function FirstRunScreen(): ReactElement {
   const { updateSettings } = useSettingsStore();

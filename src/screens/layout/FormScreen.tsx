@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ScreenScroll, StackScreen } from './Screen';
-import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
 import { type Deletion, useConfirmDeletion } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';

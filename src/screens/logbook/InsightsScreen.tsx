@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { CATCHES_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { describeSize, getCatchTitle } from '../../features/catches/catchText';
-import { CATCHES_KEY } from '../../features/catches/useCatches';
 import { CountsCard, TimeOfDayCard } from '../../features/insights/InsightCharts';
 import { type CatchInsights, getCatchInsights } from '../../features/insights/insightsRepository';
 import { useSetting } from '../../features/settings/settingsStore';

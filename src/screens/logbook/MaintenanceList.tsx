@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { SearchableList } from './SearchableList';
 import { MaintenanceRow } from '../../features/maintenance/MaintenanceRow';
 import { useDueTasks, useMaintenanceList } from '../../features/maintenance/useMaintenance';
 import { t } from '../../i18n/translate';
 import { useMaintenanceActions } from '../boat/useMaintenanceActions';
-import { SearchableList } from './SearchableList';
 
 export function MaintenanceList(): ReactElement {
   const { logAction, editEntry, openDueTask } = useMaintenanceActions();

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { useDatabase } from '../../db/database';
+import { TRIPS_KEY } from '../../db/queryKeys';
 import { optionalNameSchema } from '../../features/forms/fieldSchemas';
 import { useSaveForm } from '../../features/forms/useSaveForm';
 import { updateTripText } from '../../features/trips/tripRepository';
 import { getDefaultTripName } from '../../features/trips/tripText';
-import { TRIPS_KEY } from '../../features/trips/useTrips';
 import { t } from '../../i18n/translate';
 import { FormTextField } from '../../ui/FormTextField';
 import { FormScreen } from '../layout/FormScreen';

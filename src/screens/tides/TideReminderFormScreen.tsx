@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
+import { FAVOURITES_KEY } from '../../db/queryKeys';
 import { useSaveForm } from '../../features/forms/useSaveForm';
 import {
   deleteReminder,
   REMINDER_EVENT_TYPES,
 } from '../../features/tides/reminders/reminderRepository';
-import { FAVOURITES_KEY } from '../../features/tides/useTides';
 import { formatDuration } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import { ChoiceChip } from '../../ui/ChoiceChip';

@@ -20,6 +20,7 @@ import { useStartTrip } from '../../features/trips/useTrips';
 import { formatDate } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import { useClock } from '../../lib/clock';
+import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { ActionTile } from '../../ui/ActionTile';
 import { Banner } from '../../ui/Banner';
@@ -101,6 +102,7 @@ function QuickActions({ navigation }: SectionProps): ReactElement {
 
 export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
   useLocationUpdates();
+  const { outline } = useColors();
   const date = useClock((nowMs) => formatDate(nowMs, 'long'));
   const hasTrip = useActiveTrip((trip) => trip.id) !== null;
   const overdueTasks = useDueTasks().filter(({ status }) => status === 'overdue');
@@ -128,7 +130,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
         <DueTasksCard tasks={overdueTasks} />
       </ScreenScroll>
       {areActionsPinned && (
-        <Column style={styles.pinned}>
+        <Column style={[styles.pinned, { borderColor: outline }]}>
           <QuickActions navigation={navigation} />
         </Column>
       )}
@@ -137,5 +139,5 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  pinned: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useChooseFile } from './useChooseFile';
 import { useSetting } from '../../features/settings/settingsStore';
 import { JobButton } from '../../features/transfer/JobButton';
 import { useJob } from '../../features/transfer/useJob';
@@ -15,7 +16,6 @@ import { Text } from '../../ui/Text';
 import { createBackup } from '../../workflows/backup/createBackup';
 import { useRuntime } from '../../workflows/runtime';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
-import { useChooseFile } from './useChooseFile';
 
 export function useLastBackupText(): string {
   const lastBackupAtMs = useSetting('lastBackupAtMs');

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { createFix } from '../../../test/factories/fixes';
-import { launchWithLog } from '../../../test/factories/log';
 import { createGpx, createWaypointXml } from '../../../test/factories/gpx';
+import { launchWithLog } from '../../../test/factories/log';
 import { createBackupBytes } from '../../../test/factories/transfer';
 import { launchRuntime } from '../../../test/launchRuntime';
 import {

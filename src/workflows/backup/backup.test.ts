@@ -20,19 +20,19 @@ async function launchWithSpots(spots) {
   return runtime;
 }
 
-/** Row order, the ID of a track point and the time of a tide download are not part of the log. */
+/** Row order, the ID of a track point and the tide cache are not part of the log. */
 async function readLog(runtime) {
   const { track_points: points, ...tables } = await dumpDatabase(runtime);
   const { appearance, lengthUnit } = runtime.settings.getState();
   return {
-    tables: Object.values({ ...tables, tide_caches: [] }).map((rows) =>
-      rows.map((row) => JSON.stringify(row)).sort(),
+    tables: Object.values({ ...tables, tide_caches: [], tide_predictions: [] }).map((rows) =>
+      rows.map((row) => JSON.stringify({ ...row, notificationIds: null })).sort(),
     ),
     points: points.map((point) => ({ ...point, id: null })),
     photos: [...runtime.services.files.contents]
       .filter(([path]) => path.startsWith('photos/'))
       .sort(),
-    notifications: runtime.services.notifications.listPending(),
+    nextNotifications: runtime.services.notifications.listPending().slice(0, 10),
     settings: { appearance, lengthUnit },
   };
 }

@@ -24,7 +24,7 @@ export const ENTRY_PATH =
 
 export const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
 
-export const backupSettingsSchema = settingsSchema.pick({
+const backupSettingsSchema = settingsSchema.pick({
   distanceUnit: true,
   speedUnit: true,
   lengthUnit: true,

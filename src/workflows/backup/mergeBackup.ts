@@ -1,5 +1,8 @@
 import { inArray } from 'drizzle-orm';
 
+import { ENTRY_SCHEMAS } from './backupFormat';
+import { mergeManifest } from './mergeManifest';
+import { type Backup, parseEntry } from './openBackup';
 import { insertRows } from '../../db/insertRows';
 import { maintenanceEntries } from '../../db/schema/boats';
 import { catches } from '../../db/schema/catches';
@@ -17,9 +20,6 @@ import { toTrackPoint } from '../../features/trips/trackPages';
 import { getTripSearchText } from '../../features/trips/tripText';
 import type { DataSetName } from '../export/dataSets';
 import type { ImportTarget } from '../import/importTarget';
-import { ENTRY_SCHEMAS } from './backupFormat';
-import { mergeManifest } from './mergeManifest';
-import { type Backup, parseEntry } from './openBackup';
 
 type RecordTable = typeof trips | typeof waypoints | typeof catches | typeof maintenanceEntries;
 

@@ -1,9 +1,9 @@
+import type { Manifest } from './backupFormat';
 import type { Session } from '../../db/database';
 import { checklistCategories, checklistItems } from '../../db/schema/checklist';
 import { favouriteStations, tideReminders } from '../../db/schema/tides';
 import { findBoat, saveBoat } from '../../features/boat/boatRepository';
 import { hasInitialChecklist } from '../../features/checklist/checklistRepository';
-import type { Manifest } from './backupFormat';
 
 /** Adds the boat, checklist, favourites and reminders that the phone lacks. */
 export async function mergeManifest(session: Session, manifest: Manifest): Promise<void> {

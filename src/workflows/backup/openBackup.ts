@@ -2,6 +2,14 @@ import { sort, sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 import type { ZodType } from 'zod';
 
+import {
+  BACKUP_VERSION,
+  ENTRY_PATH,
+  type Manifest,
+  MANIFEST_PATH,
+  manifestSchema,
+  versionSchema,
+} from './backupFormat';
 import { ExplainedError } from '../../features/errors/describeError';
 import {
   createDamageError,
@@ -11,14 +19,6 @@ import {
 import { t } from '../../i18n/translate';
 import { parseJson } from '../../lib/parseJson';
 import type { FileReader } from '../../services/files';
-import {
-  BACKUP_VERSION,
-  ENTRY_PATH,
-  type Manifest,
-  MANIFEST_PATH,
-  manifestSchema,
-  versionSchema,
-} from './backupFormat';
 
 /** What a desktop adds when a backup is unzipped and zipped again. */
 const DESKTOP_ENTRY = /\/$|^__MACOSX\/|(^|\/)\.DS_Store$/;

@@ -1,3 +1,4 @@
+import { deriveContextFromTime, deriveSpotAndTide } from './catchContext';
 import { createFix, HARBOR, NOW_MS } from '../../../test/factories/fixes';
 import { createCatch, createSpot } from '../../../test/factories/records';
 import { launchWithFavourite, NEWPORT_ID } from '../../../test/factories/tides';
@@ -5,7 +6,6 @@ import { recordTrip } from '../../../test/launchRuntime';
 import { saveSpot } from '../../features/spots/spotRepository';
 import { movePosition } from '../../lib/geo';
 import { HOUR_MS } from '../../lib/time';
-import { deriveContextFromTime, deriveSpotAndTide } from './catchContext';
 
 let runtime;
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { CATCHES_KEY } from '../../db/queryKeys';
 import {
   type Catch,
   type ContextPart,
@@ -17,7 +18,6 @@ import {
 } from '../../features/catches/form/catchDraft';
 import type { ContextEditor } from '../../features/catches/form/ContextRows';
 import { deletePhotos } from '../../features/catches/photoFiles';
-import { CATCHES_KEY } from '../../features/catches/useCatches';
 import { runWithBanner } from '../../features/errors/failureStore';
 import { createNumberSchema } from '../../features/forms/measurementFields';
 import { type SaveForm, useSaveForm } from '../../features/forms/useSaveForm';

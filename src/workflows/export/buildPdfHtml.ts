@@ -103,7 +103,8 @@ export async function buildPdfHtml<Name extends DataSetName>(
 ): Promise<string> {
   const layout = LAYOUTS[selection.dataSet];
   const records: RecordTypes[Name][] = [];
-  const articles: string[] = [];
+  const sections: string[] = [];
+  let articleCount = 0;
   await forEachRecordPage(
     runtime.database,
     selection,
@@ -111,8 +112,10 @@ export async function buildPdfHtml<Name extends DataSetName>(
     async (page, reportPageProgress) => {
       for (const [index, record] of page.entries()) {
         records.push(record);
-        articles.push(...(await layout.renderRecord(runtime, record)));
-        if (articles.length > MAX_PDF_RECORD_COUNT) {
+        const articles = await layout.renderRecord(runtime, record);
+        sections.push(`<section>${articles.join('')}</section>`);
+        articleCount += articles.length;
+        if (articleCount > MAX_PDF_RECORD_COUNT) {
           throw new ExplainedError(
             `The PDF has more than ${MAX_PDF_RECORD_COUNT} records`,
             t('exports.pdfTooLarge', { max: MAX_PDF_RECORD_COUNT }),
@@ -124,7 +127,7 @@ export async function buildPdfHtml<Name extends DataSetName>(
   );
 
   const boat = await runtime.database.read((session) => findBoat(session, selection.isDemo));
-  const dataSetTitle = t(`logbook.sections.${selection.dataSet as DataSetName}`);
+  const dataSetTitle = t(`logbook.sections.${selection.dataSet}`);
   return `<!doctype html><html lang="en"><meta charset="utf-8"><style>${PRINT_STYLES}</style>
     <header>
       <p class="overline">${joinDetails(t('exports.pdfOverline'), selection.isDemo && t('boat.demoBoat'))}</p>
@@ -132,6 +135,6 @@ export async function buildPdfHtml<Name extends DataSetName>(
       <p class="muted">${escapeMarkup(joinDetails(boat?.type, describeDateRange(selection)))}</p>
       ${renderFigures([[dataSetTitle, formatCount(records.length).text], ...layout.getTotals(records, runtime.settings.getState())])}
     </header>
-    ${articles.join('')}
+    ${sections.join('')}
     <footer>${t('common.notForNavigation')}</footer>`;
 }

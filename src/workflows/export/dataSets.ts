@@ -1,15 +1,12 @@
 import { and, eq, gte, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Session } from '../../db/database';
+import { BOAT_KEY, CATCHES_KEY, SPOTS_KEY, TRIPS_KEY } from '../../db/queryKeys';
 import { maintenanceEntries } from '../../db/schema/boats';
 import { catches } from '../../db/schema/catches';
 import { trips } from '../../db/schema/trips';
 import { waypoints } from '../../db/schema/waypoints';
-import { BOAT_KEY } from '../../features/boat/useBoat';
-import { CATCHES_KEY } from '../../features/catches/useCatches';
-import { SPOTS_KEY } from '../../features/spots/useSpots';
 import { type ReportProgress, scaleProgress } from '../../features/transfer/job';
-import { TRIPS_KEY } from '../../features/trips/useTrips';
 import { fromCalendarDate } from '../../lib/calendarDate';
 
 const RECORDS_PER_PAGE = 50;
@@ -83,7 +80,7 @@ export async function forEachRecordPage<Name extends DataSetName>(
     reportPageProgress: ReportProgress,
   ) => void | Promise<void>,
 ): Promise<void> {
-  const { table, sortColumn } = DATA_SETS[selection.dataSet as DataSetName];
+  const { table, sortColumn } = DATA_SETS[selection.dataSet];
   const recordCount = await database.read((session) => countRecords(session, selection));
   let followsLastPage: SQL | undefined;
   for (let readCount = 0; ; readCount += RECORDS_PER_PAGE) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
+import { exportRecords, exportTripGpx } from './exportRecords';
 import { createRun, HARBOR } from '../../../test/factories/fixes';
 import { launchWithLog } from '../../../test/factories/log';
 import { addCatch, createSpot } from '../../../test/factories/records';
@@ -17,7 +18,6 @@ import { waypoints } from '../../db/schema/waypoints';
 import { saveSpot } from '../../features/spots/spotRepository';
 import { getDistanceM } from '../../lib/geo';
 import { setDemoMode } from '../demo/demoMode';
-import { exportRecords, exportTripGpx } from './exportRecords';
 
 const USER_TEXT = fc
   .string({ unit: fc.constantFrom(...'a é🐟,;"\'<>&%\\]', '&amp;'), minLength: 1, maxLength: 10 })

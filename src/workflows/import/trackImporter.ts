@@ -1,5 +1,7 @@
-import { type GpxElement, type GpxTexts, parseGpxTime } from '../../features/transfer/gpxParser';
+import { addFinding, type GpxReport, toNameAndNotes } from './gpxReport';
+import type { ImportTarget } from './importTarget';
 import { RESUME_POINT_TYPE } from '../../features/transfer/gpxFormat';
+import { type GpxElement, type GpxTexts, parseGpxTime } from '../../features/transfer/gpxParser';
 import {
   finishTrip,
   insertPastTrip,
@@ -10,8 +12,6 @@ import { createTripBuilder, type TripBuilder } from '../../features/trips/record
 import { hasTripStartingAt } from '../../features/trips/trackLookup';
 import { updateTripText } from '../../features/trips/tripRepository';
 import { getDefaultTripName } from '../../features/trips/tripText';
-import { addFinding, type GpxReport, toNameAndNotes } from './gpxReport';
-import type { ImportTarget } from './importTarget';
 
 interface TrackImporter {
   addPoint: (element: GpxElement) => void;

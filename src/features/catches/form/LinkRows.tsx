@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { SPOTS_KEY, TRIPS_KEY } from '../../../db/queryKeys';
 import { useDatabaseQuery } from '../../../db/useDatabaseQuery';
 import { formatRange } from '../../../i18n/formatQuantity';
 import { formatDateTime } from '../../../i18n/formatTime';
@@ -13,10 +14,10 @@ import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { useUnits } from '../../settings/settingsStore';
 import { listNearbySpots, listSpots, type SpotPin } from '../../spots/spotRepository';
-import { SPOTS_KEY, useSpot } from '../../spots/useSpots';
+import { useSpot } from '../../spots/useSpots';
 import { useActiveTrip } from '../../trips/recording/tripRecorder';
 import { listTrips } from '../../trips/tripRepository';
-import { TRIPS_KEY, useTrip } from '../../trips/useTrips';
+import { useTrip } from '../../trips/useTrips';
 import { type Catch, getCatchPosition } from '../catchRecord';
 
 const SPOT_SEARCH_RADIUS_M = 10_000;

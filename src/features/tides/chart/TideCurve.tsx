@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement, useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 
+import type { TidePlot } from './tidePlot';
 import { formatTime } from '../../../i18n/formatTime';
 import { clampValue } from '../../../lib/math';
 import { useColors } from '../../../theme/theme';
 import { fontFamily } from '../../../theme/tokens';
-import type { TidePlot } from './tidePlot';
 
 const LABEL_HALF_WIDTH = 32;
 

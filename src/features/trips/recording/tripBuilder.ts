@@ -1,5 +1,3 @@
-import type { Position } from '../../../lib/geo';
-import { createFixFilter } from '../../location/fixFilter';
 import {
   createActiveTrip,
   pauseTrip,
@@ -9,6 +7,8 @@ import {
   type TripSummary,
 } from './activeTrip';
 import type { TrackPoint } from './track';
+import type { Position } from '../../../lib/geo';
+import { createFixFilter } from '../../location/fixFilter';
 
 /** A file gives no accuracy, so its points count as good fixes. */
 const ASSUMED_ACCURACY_M = 10;
