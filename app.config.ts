@@ -22,8 +22,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    // modules/backup-exclusion excludes the database in the same way.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      // Local networking is for the development server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // modules/backup-exclusion excludes the database in the same way.
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
   },
   android: {
     package: APP_ID,

@@ -16,6 +16,14 @@ function findChromium(): string {
   return executablePath;
 }
 
+export const previewServer = {
+  command: `npm run dev -- --port ${PORT}`,
+  cwd: __dirname,
+  port: PORT,
+  reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+  timeout: 120_000,
+};
+
 export default defineConfig({
   testDir: path.join(__dirname, 'e2e/journeys'),
   outputDir: path.join(__dirname, 'test-results'),
@@ -41,11 +49,5 @@ export default defineConfig({
       ],
     },
   },
-  webServer: {
-    command: `npm run dev -- --port ${PORT}`,
-    cwd: __dirname,
-    port: PORT,
-    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-    timeout: 120_000,
-  },
+  webServer: previewServer,
 });

@@ -13,6 +13,9 @@ const TIME_ZONE_CORRECTIONS: Record<string, string> = {
   8771050: 'America/Chicago',
   8771074: 'America/Chicago',
   TEC3011: 'America/New_York',
+  // Older phones know neither Etc/GMT+11 nor Pacific/Kanton; these zones have the same offsets.
+  TPT2739: 'Pacific/Pago_Pago',
+  TPT2855: 'Pacific/Fakaofo',
   TPT2871: 'Pacific/Fiji',
   TPT2891: 'Pacific/Niue',
   TPT2893: 'Pacific/Tongatapu',

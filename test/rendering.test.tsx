@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixesAt } from './factories/fixes';
 import { launchWithLog } from './factories/log';
-import { emitFixes, getMapProps, mountApp, openTab, pressButton } from './renderApp';
+import { emitFixes, getMapProps, mountApp, openTab, pressButton, runInApp } from './renderApp';
 import * as buttonModule from '../src/ui/Button';
 import * as instrumentModule from '../src/ui/Instrument';
 
@@ -40,6 +40,23 @@ describe('on the map during a trip, a fix', () => {
 
     expect(screen.getByLabelText('Speed 15.6 kn')).toBeOnTheScreen();
     expect(onProfilerCommit).toHaveBeenCalledTimes(1);
+  });
+
+  it('commits nothing in the background', async () => {
+    await runInApp(() => runtime.services.appState.setForeground(false));
+
+    await emitMeasuredFix();
+
+    expect(onProfilerCommit).not.toHaveBeenCalled();
+  });
+
+  it('shows when the app returns to the foreground', async () => {
+    await runInApp(() => runtime.services.appState.setForeground(false));
+    await emitMeasuredFix();
+
+    await runInApp(() => runtime.services.appState.setForeground(true));
+
+    expect(screen.getByLabelText('Speed 15.6 kn')).toBeOnTheScreen();
   });
 
   it('re-renders the instruments that show it, and no button', async () => {

@@ -40,6 +40,7 @@ export function BrowserMapView({
   overlays,
   markers,
   camera,
+  initialCamera,
   cameraDurationMs,
   onViewportChange,
   onTileError,
@@ -72,6 +73,15 @@ export function BrowserMapView({
     <Map
       ref={setMap}
       mapLib={maplibre}
+      initialViewState={
+        initialCamera && 'center' in initialCamera
+          ? {
+              longitude: initialCamera.center[0],
+              latitude: initialCamera.center[1],
+              zoom: initialCamera.zoom,
+            }
+          : undefined
+      }
       mapStyle={mapStyle as maplibre.StyleSpecification}
       attributionControl={false}
       dragRotate={false}
@@ -96,7 +106,7 @@ export function BrowserMapView({
           longitude={position.lon}
           latitude={position.lat}
           onClick={() => onPress?.()}
-          style={{ zIndex: index, pointerEvents: onPress ? 'auto' : 'none' }}
+          style={{ zIndex: index }}
         >
           {view}
         </Marker>

@@ -46,6 +46,8 @@ test('files', async ({ page }) => {
   await captureScreen(page, 'backup');
   const download = page.waitForEvent('download');
   await pressButton(page, 'Back up now');
+  await captureScreen(page, 'backup-saved-dialog');
+  await pressButton(page, 'Yes, it’s saved');
   await chooseFile(page, /^Restore from a backup/, await (await download).path());
   await captureScreen(page, 'restore-preview');
 });

@@ -18,11 +18,18 @@ function AndroidDatePicker({ mode, valueMs, onChange, onClose }: DatePickerProps
       },
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 
-function IosDatePicker({ mode, valueMs, onChange }: DatePickerProps): ReactElement {
+function IosDatePicker({ mode, valueMs, isEmpty, onChange }: DatePickerProps): ReactElement {
+  // The spinner reports only changes, so an empty field takes the date that it opens on.
+  useEffect(() => {
+    if (isEmpty) onChange(valueMs);
+  }, [isEmpty, onChange, valueMs]);
   return (
     <DateTimePicker
       display="spinner"

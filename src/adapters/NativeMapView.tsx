@@ -34,13 +34,14 @@ export function NativeMapView({
   overlays,
   markers,
   camera,
+  initialCamera,
   cameraDurationMs,
   onViewportChange,
   onTileError,
   onGesture,
   onLongPress,
 }: MapViewProps): ReactElement {
-  const [initialCamera] = useState(camera ?? undefined);
+  const [initialViewState] = useState(initialCamera ?? undefined);
 
   useEffect(() => {
     // A tile failure has no event. Returning true keeps its URL, with the token, out of the log.
@@ -69,7 +70,7 @@ export function NativeMapView({
       }
     >
       <Camera
-        initialViewState={initialCamera}
+        initialViewState={initialViewState}
         {...(camera && { ...camera, duration: cameraDurationMs, easing: 'ease' })}
       />
       {overlays.map((overlay) => (

@@ -5,6 +5,7 @@ import type { AppStateService } from '../services/system';
 export const appState: AppStateService = {
   isForeground: () => AppState.currentState === 'active',
   addChangeListener(listener) {
-    AppState.addEventListener('change', listener);
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
   },
 };

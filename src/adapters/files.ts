@@ -2,6 +2,16 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from '../services/files';
 
+export const PICKED_DIRECTORY = 'Picked';
+/** The rest of the cache holds bundled assets that are in use. */
+const TEMPORARY_DIRECTORIES = [
+  PICKED_DIRECTORY,
+  'Camera',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
 export const files: FileService = {
   getUri: (path) => new File(Paths.document, path).uri,
   exists: (path) => new File(Paths.document, path).exists,
@@ -38,6 +48,12 @@ export const files: FileService = {
     // A file outside the cache is the user's original.
     const file = new File(uri);
     if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  },
+  deleteAllTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORIES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
   getFreeBytes: () => Paths.availableDiskSpace,
 };

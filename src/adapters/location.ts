@@ -11,6 +11,8 @@ const WATCHER_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   distanceInterval: 0,
   timeInterval: 2000,
+  // Otherwise Android demands Google Location Accuracy, and gives no fixes if the user declines.
+  mayShowUserSettingsDialog: false,
 };
 
 // Constant, because Android rejects a reconfiguration from the background.

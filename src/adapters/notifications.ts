@@ -41,6 +41,13 @@ async function ensureChannel(channel: LocalNotification['channel']): Promise<str
   return id;
 }
 
+async function isAlarmChannelMuted(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNELS.alarm.id);
+  if (!channel) return false;
+  return channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
+}
+
 async function scheduleNotification({
   id,
   channel,
@@ -98,8 +105,12 @@ export function createNotificationService(): NotificationService {
   return {
     async getAccess() {
       const { granted, android } = await Notifications.getPermissionsAsync();
-      // Android's interruption filter is 0 when unknown and 1 when it lets everything through.
-      return { isGranted: granted, isDoNotDisturbOn: (android?.interruptionFilter ?? 0) > 1 };
+      return {
+        isGranted: granted,
+        // Android's interruption filter is 0 when unknown and 1 when it lets everything through.
+        isDoNotDisturbOn: (android?.interruptionFilter ?? 0) > 1,
+        isAlarmChannelMuted: await isAlarmChannelMuted(),
+      };
     },
     async requestPermission() {
       // Android 13 shows the prompt only once a channel exists.

@@ -34,6 +34,8 @@ import { useColors } from '../theme/theme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26 a back swipe can start anywhere, and would compete with maps, sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 // Forms are pushed and not presented, because a native modal would cover dialogs and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
 
@@ -44,7 +46,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasCompletedFirstRun ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { ANCHOR_NOTIFICATION_PREFIX } from '../features/anchor/alarmChannels';
 import { useAnchorMonitor } from '../features/anchor/anchorMonitor';
-import { loadCatchDraft } from '../features/catches/form/catchDraft';
+import { loadCatchDraft } from '../features/catches/form/draftStorage';
 import { runWithBanner, useFailureStore } from '../features/errors/failureStore';
-import { MAINTENANCE_NOTIFICATION_PREFIX } from '../features/maintenance/dueRules';
+import { MAINTENANCE_NOTIFICATION_PREFIX } from '../features/maintenance/maintenanceNotifications';
 import { getNotificationStationId } from '../features/tides/reminders/tideNotifications';
 import { t } from '../i18n/translate';
 import { useStackNavigation } from '../screens/routes';

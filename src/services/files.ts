@@ -30,6 +30,7 @@ export interface FileService {
   deletePath: (path: string) => void;
   /** Deletes a file that a picker, the camera or the image resizer left in the cache. */
   deleteTemporaryFile: (uri: string) => void;
+  deleteAllTemporaryFiles: () => void;
   /** Null when the phone does not say. */
   getFreeBytes: () => number | null;
 }

@@ -52,6 +52,8 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** The map moves when this changes. `null` leaves the camera to the user. */
   camera: MapCamera | null;
+  /** Read only when the map mounts. */
+  initialCamera: MapCamera | null;
   cameraDurationMs: number;
   onViewportChange: (viewport: MapViewport) => void;
   onTileError: () => void;

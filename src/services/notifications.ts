@@ -12,8 +12,9 @@ export type ScheduledNotification = LocalNotification & { triggerAtMs: number };
 
 export interface NotificationAccess {
   isGranted: boolean;
-  /** Known on Android only. */
+  // The following are known on Android only.
   isDoNotDisturbOn: boolean;
+  isAlarmChannelMuted: boolean;
 }
 
 export interface NotificationService {

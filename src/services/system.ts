@@ -1,6 +1,7 @@
 export interface AppStateService {
   isForeground: () => boolean;
-  addChangeListener: (listener: () => void) => void;
+  /** Returns the function that removes the listener. */
+  addChangeListener: (listener: () => void) => () => void;
 }
 
 export interface SystemService {

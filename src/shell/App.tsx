@@ -17,8 +17,8 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
     <GestureHandlerRootView>
       <RuntimeProvider runtime={runtime}>
         <ThemeProvider>
-          <StartupGate>
-            <AnchorAlarmHost>
+          <AnchorAlarmHost>
+            <StartupGate>
               <ErrorBoundary>
                 <ConfirmProvider>
                   <BottomSheetModalProvider>
@@ -27,8 +27,8 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
                   <ToastHost />
                 </ConfirmProvider>
               </ErrorBoundary>
-            </AnchorAlarmHost>
-          </StartupGate>
+            </StartupGate>
+          </AnchorAlarmHost>
         </ThemeProvider>
       </RuntimeProvider>
     </GestureHandlerRootView>

@@ -4,7 +4,7 @@ import { DEVICE_KEY } from '../features/device/useDeviceQuery';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
 import { t } from '../i18n/translate';
-import { saveBackgroundFailure, showBackgroundFailure } from '../workflows/backgroundFailures';
+import { showBackgroundFailure, trackBackgroundFailures } from '../workflows/backgroundFailures';
 import { trackLogChanges } from '../workflows/backup/backupReminder';
 import { connectSampleTrip } from '../workflows/demo/sampleTrip';
 import { reconcileReminders } from '../workflows/reconcileReminders';
@@ -20,7 +20,7 @@ function syncLocationTask({
   return locationTracker.setTaskRequired(isRecording || anchorMonitor.getState().watch !== null);
 }
 
-function catchUpInForeground(runtime: Runtime): void {
+function syncOnForeground(runtime: Runtime): void {
   if (!runtime.services.appState.isForeground()) return;
   showBackgroundFailure(runtime);
   invalidateQueries(runtime.queryClient, [DEVICE_KEY]);
@@ -34,20 +34,20 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   const { services, database, failures, settings, locationTracker, tripRecorder, anchorMonitor } =
     runtime;
   await settings.loadSettings();
-  failures.subscribe(() => saveBackgroundFailure(runtime));
+
   await database.open();
   await anchorMonitor.restoreWatch();
   await tripRecorder.restoreTrip();
-  // The records are the truth: the setting can be lost, or the app killed between the two writes.
-  settings.setState({
-    demoMode: (await database.read((session) => findBoat(session, true))) !== null,
-  });
+  // demoMode follows the demo boat's row, because the app can be killed between the two writes.
+  const demoBoat = await database.read((session) => findBoat(session, true));
+  settings.setState({ demoMode: demoBoat !== null });
   if (!settings.getState().hasCompletedFirstRun) {
     await runWithBanner(failures, t('checklist.saveFailed'), () =>
       database.write(insertInitialChecklist),
     );
   }
   connectSampleTrip(runtime);
+  trackBackgroundFailures(runtime);
   trackLogChanges(runtime);
 
   // The requirement is set first, or refreshing the access would stop a task that is running.
@@ -56,9 +56,9 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   tripRecorder.subscribe(() => void syncLocationTask(runtime));
   anchorMonitor.subscribe(() => void syncLocationTask(runtime));
 
-  catchUpInForeground(runtime);
+  syncOnForeground(runtime);
   services.appState.addChangeListener(() => {
-    catchUpInForeground(runtime);
+    syncOnForeground(runtime);
     void locationTracker.handleAppStateChange();
   });
 }

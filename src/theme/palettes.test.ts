@@ -2,11 +2,11 @@ import palettes from './palettes.json';
 import { tones } from './theme';
 
 const TEXT_PAIRS = [
-  ...['background', 'surface', 'surfaceVariant'].flatMap((ground) =>
-    ['onSurface', 'onSurfaceVariant', 'primary', 'error'].map((text) => [text, ground]),
+  ...['background', 'surface', 'surfaceVariant'].flatMap((background) =>
+    ['onSurface', 'onSurfaceVariant', 'primary', 'error'].map((text) => [text, background]),
   ),
-  ...['heroStart', 'heroEnd'].flatMap((ground) =>
-    ['onHero', 'onHeroVariant', 'fishingBand'].map((text) => [text, ground]),
+  ...['heroStart', 'heroEnd'].flatMap((background) =>
+    ['onHero', 'onHeroVariant', 'fishingBand'].map((text) => [text, background]),
   ),
   ...Object.values(tones).map(({ foreground, container }) => [foreground, container]),
   ['tideCurve', 'heroStart'],
@@ -31,7 +31,9 @@ it.each(Object.entries(palettes))(
   'every text pair of the %s palette reaches 4.5:1',
   (_name, colors) => {
     expect(
-      TEXT_PAIRS.filter(([text, ground]) => getContrastRatio(colors[text], colors[ground]) < 4.5),
+      TEXT_PAIRS.filter(
+        ([text, background]) => getContrastRatio(colors[text], colors[background]) < 4.5,
+      ),
     ).toEqual([]);
   },
 );

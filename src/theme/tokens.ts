@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 } as const;
 export type SpacingName = keyof typeof spacing;
 
 export const radius = { input: 12, button: 14, card: 16, hero: 20, sheet: 24, pill: 999 } as const;
@@ -11,7 +11,7 @@ export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const MOTION_DURATION_MS = 250;
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.55)';
-export const NIGHT_SHADE_COLOR = 'rgba(0, 0, 0, 0.26)';
+export const HERO_SHADE_COLOR = 'rgba(0, 0, 0, 0.26)';
 export const FLOATING_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.18)';
 
 // Android ignores fontWeight for a font loaded at run time, so each weight is its own family.

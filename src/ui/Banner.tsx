@@ -66,7 +66,11 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: touchSize.standard, paddingLeft: 14, borderRadius: radius.button },
+  banner: {
+    minHeight: touchSize.standard,
+    paddingLeft: spacing.inset,
+    borderRadius: radius.button,
+  },
   text: { padding: 10 },
   lastAction: { marginRight: spacing.lg },
   dismiss: { alignItems: 'center' },

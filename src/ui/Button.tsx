@@ -50,7 +50,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const isCompact = useIsCompactLayout();
-  const look = VARIANTS[variant];
+  const variantColors = VARIANTS[variant];
   return (
     <Touchable
       label={label}
@@ -61,18 +61,18 @@ export function Button({
         styles.button,
         isLarge && styles.large,
         fill && styles.fill,
-        look.fill && { backgroundColor: colors[look.fill] },
-        look.border && { borderWidth: 1, borderColor: colors[look.border] },
+        variantColors.fill && { backgroundColor: colors[variantColors.fill] },
+        variantColors.border && { borderWidth: 1, borderColor: colors[variantColors.border] },
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors[look.content]} />
+        <ActivityIndicator color={colors[variantColors.content]} />
       ) : (
-        icon && <Icon name={icon} color={look.content} />
+        icon && <Icon name={icon} color={variantColors.content} />
       )}
       <Text
         variant={isLarge && !isCompact ? 'section' : 'bodyStrong'}
-        color={look.content}
+        color={variantColors.content}
         align="center"
       >
         {label}

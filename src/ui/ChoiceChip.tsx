@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
 
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     borderRadius: radius.pill,
   },
 });

@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { type Action, Button } from './Button';
 import { Card } from './Card';
-import { Column } from './Layout';
+import { Column, Underlay } from './Layout';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { t } from '../i18n/translate';
@@ -105,9 +105,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   return (
     <ConfirmContext value={setConfirmation}>
-      <Column fill aria-hidden={confirmation !== null}>
-        {children}
-      </Column>
+      <Underlay isCovered={confirmation !== null}>{children}</Underlay>
       {confirmation && <ConfirmDialog {...confirmation} onClose={() => setConfirmation(null)} />}
     </ConfirmContext>
   );

@@ -31,7 +31,8 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const [openedAtMs, setOpenedAtMs] = useState<number | null>(null);
+  const isOpen = openedAtMs !== null;
   const { label } = fieldProps;
   const valueText =
     valueMs !== null &&
@@ -39,9 +40,12 @@ export function DateField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    // The iOS picker reports only changes, so an empty field takes the date that it opens on.
-    if (valueMs === null) onChange(Date.now());
-    setIsOpen(valueMs === null || !isOpen);
+    setOpenedAtMs(isOpen ? null : Date.now());
+  }
+
+  function clearValue(): void {
+    setOpenedAtMs(null);
+    onClear?.();
   }
 
   return (
@@ -66,16 +70,17 @@ export function DateField({
             label={t('common.clear', { label })}
             icon="close"
             color="onSurfaceVariant"
-            onPress={onClear}
+            onPress={clearValue}
           />
         )}
       </Row>
-      {isOpen && valueMs !== null && (
+      {isOpen && (
         <DatePicker
           mode={mode}
-          valueMs={valueMs}
+          valueMs={valueMs ?? openedAtMs}
+          isEmpty={valueMs === null}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setOpenedAtMs(null)}
         />
       )}
     </Field>
@@ -115,6 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
   },
 });

@@ -3,6 +3,7 @@ import { type Control, Controller, type FieldPathByValue, type FieldValues } fro
 import { StyleSheet } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
+import { spacing } from '../theme/tokens';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -50,4 +51,4 @@ export function FormTextField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: 14 } });
+const styles = StyleSheet.create({ unit: { paddingRight: spacing.inset } });

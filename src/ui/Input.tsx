@@ -41,6 +41,8 @@ export function Input({
         keyboardAppearance={usePaletteName() === 'light' ? 'light' : 'dark'}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.onSurfaceVariant}
+        // The field grows instead, so that iOS scrolls the form to keep the caret visible.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
@@ -55,7 +57,7 @@ export function Input({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.sm, paddingLeft: 14, borderRadius: radius.input },
+  box: { gap: spacing.sm, paddingLeft: spacing.inset, borderRadius: radius.input },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -38,6 +38,19 @@ export function Column({
 
 export function Row({ align = 'center', style, ...props }: LayoutProps): ReactElement {
   return <Column align={align} style={[styles.row, style]} {...props} />;
+}
+
+/** Fills its parent, and is hidden from screen readers while an overlay covers it. */
+export function Underlay({
+  isCovered,
+  children,
+}: PropsWithChildren<{ isCovered: boolean }>): ReactElement {
+  // A collapsable view would reparent its native children whenever aria-hidden changes.
+  return (
+    <Column fill collapsable={false} aria-hidden={isCovered}>
+      {children}
+    </Column>
+  );
 }
 
 /** The width of a card between the screen's gutters. */

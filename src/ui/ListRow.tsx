@@ -10,6 +10,8 @@ import { spacing, touchSize } from '../theme/tokens';
 interface ListRowProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** What `trailing` and `children` say, for screen readers. */
+  spokenDetails?: string;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ interface ListRowProps extends PropsWithChildren {
 export function ListRow({
   title,
   subtitle,
+  spokenDetails,
   leading,
   trailing,
   control,
@@ -59,6 +62,7 @@ export function ListRow({
         <Touchable
           role={isOption ? 'radio' : 'button'}
           aria-checked={isSelected}
+          aria-valuetext={spokenDetails}
           label={subtitle === undefined ? title : `${title}, ${subtitle}`}
           onPress={onPress}
           style={styles.content}
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: touchSize.underway,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: 10,
   },
   control: { paddingRight: spacing.sm, paddingVertical: spacing.sm },

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Runtime } from './runtime';
 import { ALL_TABLES } from '../db/allTables';
-import { storeCatchDraft } from '../features/catches/form/catchDraft';
+import { storeCatchDraft } from '../features/catches/form/draftStorage';
 import { insertInitialChecklist } from '../features/checklist/checklistRepository';
 import { DEFAULT_SETTINGS } from '../features/settings/settings';
 import { DIRECTORIES } from '../services/files';
@@ -20,11 +20,14 @@ export async function eraseAllData(runtime: Runtime): Promise<void> {
   await runtime.enqueueReconciliation(services.notifications.cancelAll);
   await storeCatchDraft(services.keyValue, null);
   for (const directory of Object.values(DIRECTORIES)) services.files.deletePath(directory);
-  for (const { id } of await services.offlineMaps.listPacks())
+  services.files.deleteAllTemporaryFiles();
+  for (const { id } of await services.offlineMaps.listPacks()) {
     await services.offlineMaps.deletePack(id);
+  }
   await services.offlineMaps.clearTileCache();
-  await runtime.mapDownloader.resumeDownloads();
+  runtime.mapDownloader.setState({ packs: [] });
   // Deleted rows stay readable in the file's free pages and in its log until both are rewritten.
+  // `write` would start a transaction, inside which VACUUM fails.
   await database.read(async (session) => {
     await session.run(sql`VACUUM`);
     await session.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);

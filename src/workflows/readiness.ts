@@ -15,7 +15,7 @@ import { useFavouriteIds } from '../features/tides/useTides';
 import { formatFileSize } from '../i18n/formatQuantity';
 import { formatDate } from '../i18n/formatTime';
 import { t } from '../i18n/translate';
-import { useCurrentMinuteMs } from '../lib/clock';
+import { useCurrentMinuteMs } from '../services/useClock';
 import { isInsideBounds, type Position } from '../lib/geo';
 import type { LocationAccess } from '../services/location';
 import type { OfflinePack } from '../services/offlineMaps';
@@ -128,7 +128,7 @@ export function useReadiness(): ReadinessCheck[] | undefined {
   if (!access || !favouriteIds || !coverageEndsMs || !checklist || freeBytes === undefined)
     return undefined;
 
-  const packs = map.tileProvider && storedPacks;
+  const packs = map.tileProvider ? storedPacks : null;
   const openItemCount = checklist.items.filter(({ isDone }) => !isDone).length;
   return evaluateReadiness(
     { access, gpsStatus, position, coverageEndsMs, packs, freeBytes, openItemCount },

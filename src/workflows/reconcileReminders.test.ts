@@ -13,6 +13,7 @@ import {
 } from '../../test/factories/tides';
 import { flushPromises, restartRuntime, selectRows } from '../../test/launchRuntime';
 import { tideReminders } from '../db/schema/tides';
+import { WATCHDOG_NOTIFICATION_COUNT } from '../features/anchor/watchdog';
 import { saveMaintenanceEntry } from '../features/maintenance/maintenanceRepository';
 
 let runtime;
@@ -59,23 +60,38 @@ it('follows the predictions of a refresh', async () => {
   );
 });
 
-it('schedules the earliest of more than 81 tide reminders, beside maintenance and the anchor watch', async () => {
-  await runtime.anchorMonitor.startWatch({ anchor: HARBOR, radiusM: 40 }, null);
-  await runtime.database.write((session) =>
-    saveMaintenanceEntry(session, createMaintenance({ nextDueOn: '2027-12-01' })),
-  );
-  const eventTimesMs = [];
-  for (const stationId of [NEWPORT_ID, '8518750', '8410140']) {
-    await addFreshFavourite(runtime, stationId);
-    await saveTideReminder(runtime, createReminder({ stationId, eventType: 'any', leadMin: 0 }));
-    eventTimesMs.push(...(await readTides(runtime, stationId)).events.map(({ timeMs }) => timeMs));
-  }
+describe('with more tide reminders than iOS has slots', () => {
+  let eventTimesMs;
 
-  const dueTimesMs = eventTimesMs.filter((timeMs) => timeMs > Date.now()).sort();
-  expect(dueTimesMs.length).toBeGreaterThan(81);
-  expect(listTriggerTimes('tide')).toEqual(dueTimesMs.slice(0, 54));
-  expect(listTriggerTimes('maintenance')).toHaveLength(1);
-  expect(listTriggerTimes('anchor')).toHaveLength(7);
+  beforeEach(async () => {
+    await runtime.anchorMonitor.startWatch({ anchor: HARBOR, radiusM: 40 }, null);
+    await runtime.database.write((session) =>
+      saveMaintenanceEntry(session, createMaintenance({ nextDueOn: '2027-12-01' })),
+    );
+    eventTimesMs = [];
+    for (const stationId of [NEWPORT_ID, '8518750', '8410140']) {
+      await addFreshFavourite(runtime, stationId);
+      await saveTideReminder(runtime, createReminder({ stationId, eventType: 'any', leadMin: 0 }));
+      eventTimesMs.push(
+        ...(await readTides(runtime, stationId)).events.map(({ timeMs }) => timeMs),
+      );
+    }
+  });
+
+  it('schedules the earliest 54 of them', () => {
+    const dueTimesMs = eventTimesMs.filter((timeMs) => timeMs > Date.now()).sort();
+
+    expect(dueTimesMs.length).toBeGreaterThan(81);
+    expect(listTriggerTimes('tide')).toEqual(dueTimesMs.slice(0, 54));
+  });
+
+  it('keeps the maintenance reminder', () => {
+    expect(listTriggerTimes('maintenance')).toHaveLength(1);
+  });
+
+  it('keeps the watchdog of the anchor watch', () => {
+    expect(listTriggerTimes('anchor')).toHaveLength(WATCHDOG_NOTIFICATION_COUNT);
+  });
 });
 
 it('leaves the notifications of the anchor watch alone', async () => {
@@ -92,13 +108,19 @@ it('records what it scheduled', async () => {
   ]);
 });
 
-it('turns reminders off and says so when the permission is revoked', async () => {
-  notifications.isGranted = false;
+describe('a revoked permission', () => {
+  beforeEach(async () => {
+    notifications.isGranted = false;
+    await reconcileReminders(runtime);
+  });
 
-  await reconcileReminders(runtime);
+  it('turns reminders off', async () => {
+    expect(await selectRows(runtime, tideReminders)).toMatchObject([{ isEnabled: false }]);
+  });
 
-  expect(await selectRows(runtime, tideReminders)).toMatchObject([{ isEnabled: false }]);
-  expect(runtime.failures.getState().failures).toMatchObject([
-    { title: 'Tide reminders were turned off' },
-  ]);
+  it('is reported', () => {
+    expect(runtime.failures.getState().failures).toMatchObject([
+      { title: 'Tide reminders were turned off' },
+    ]);
+  });
 });

@@ -1,11 +1,10 @@
 import type { Runtime } from './runtime';
 import { FAVOURITES_KEY } from '../db/queryKeys';
+import { WATCHDOG_NOTIFICATION_COUNT } from '../features/anchor/watchdog';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
-import {
-  listMaintenanceNotifications,
-  MAINTENANCE_NOTIFICATION_PREFIX,
-} from '../features/maintenance/dueRules';
+import { listMaintenanceNotifications } from '../features/maintenance/maintenanceNotifications';
+import { MAINTENANCE_NOTIFICATION_PREFIX } from '../features/maintenance/maintenanceNotifications';
 import {
   listOpenTasks,
   type OpenTask,
@@ -26,8 +25,10 @@ import { toCalendarDate } from '../lib/calendarDate';
 import { SECOND_MS } from '../lib/time';
 import type { NotificationService, ScheduledNotification } from '../services/notifications';
 
-/** iOS keeps 64 pending notifications. The remaining slots belong to the anchor watch. */
-const MAX_REMINDER_COUNT = 55;
+const IOS_MAX_PENDING_COUNT = 64;
+/** The watchdog's series, the alarm and the battery warning. */
+const ANCHOR_NOTIFICATION_COUNT = WATCHDOG_NOTIFICATION_COUNT + 2;
+const MAX_REMINDER_COUNT = IOS_MAX_PENDING_COUNT - ANCHOR_NOTIFICATION_COUNT;
 /** Taken first, because a week of tides would otherwise displace dates that are months away. */
 const MAX_MAINTENANCE_COUNT = 15;
 /** iOS rejects, and Android discards, a notification whose time has passed when it arrives. */
@@ -84,6 +85,7 @@ async function syncNotifications(
   for (const id of await service.listPendingIds()) {
     if (isReminderId(id) && !expectedIds.includes(id)) await service.cancel(id);
   }
+  // One that is due is neither cancelled nor scheduled again, because Android can deliver it late.
   for (const notification of expectedNotifications) {
     if (notification.triggerAtMs >= Date.now() + MIN_LEAD_MS) await service.schedule(notification);
   }
@@ -92,13 +94,13 @@ async function syncNotifications(
 async function recordTidePlans(
   { database, failures }: Runtime,
   plans: TidePlan[],
-  scheduledIds: string[],
+  expectedIds: string[],
   isGranted: boolean,
 ): Promise<void> {
   for (const { reminder, notifications } of plans) {
     const notificationIds = notifications
       .map(({ id }) => id)
-      .filter((id) => scheduledIds.includes(id));
+      .filter((id) => expectedIds.includes(id));
     if (reminder.isEnabled && !isGranted) {
       await database.write((session) =>
         updateReminder(session, reminder.id, { notificationIds, isEnabled: false }),
@@ -114,11 +116,11 @@ async function recordTidePlans(
 async function recordTaskReminders(
   { database }: Runtime,
   tasks: OpenTask[],
-  scheduledIds: string[],
+  expectedIds: string[],
 ): Promise<void> {
   for (const task of tasks) {
     const reminderId =
-      scheduledIds.find((id) => id === MAINTENANCE_NOTIFICATION_PREFIX + task.id) ?? null;
+      expectedIds.find((id) => id === MAINTENANCE_NOTIFICATION_PREFIX + task.id) ?? null;
     if (reminderId === task.reminderId) continue;
     await database.write((session) => updateMaintenanceEntry(session, task.id, { reminderId }));
   }
@@ -144,9 +146,9 @@ export function reconcileReminders(runtime: Runtime): Promise<void> {
       const notifications = [...taskNotifications, ...tideNotifications];
 
       await syncNotifications(services.notifications, notifications);
-      const scheduledIds = notifications.map(({ id }) => id);
-      await recordTidePlans(runtime, tidePlans, scheduledIds, isGranted);
-      await recordTaskReminders(runtime, tasks, scheduledIds);
+      const expectedIds = notifications.map(({ id }) => id);
+      await recordTidePlans(runtime, tidePlans, expectedIds, isGranted);
+      await recordTaskReminders(runtime, tasks, expectedIds);
       invalidateQueries(queryClient, [FAVOURITES_KEY]);
     }),
   );

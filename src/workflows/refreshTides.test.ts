@@ -1,4 +1,5 @@
-import { downloadStationList, refreshStations } from './refreshTides';
+import { refreshStations } from './refreshTides';
+import { downloadStationList } from './downloadStationList';
 import {
   addFreshFavourite,
   launchWithFavourite,
@@ -52,6 +53,7 @@ it.each([
     createJsonResponse({ predictions: [{ t: '2027-06-12 10:00', v: '', type: 'H' }] }),
     'incomplete',
   ],
+  ['curve', 'an error body under HTTP 200', NO_PREDICTIONS_RESPONSE, 'no predictions'],
   ['curve', 'truncated JSON', { status: 200, body: '{"predictions":[{"t":"2027-' }, 'incomplete'],
   ['curve', 'a gateway timeout', { status: 504, body: '<html></html>' }, 'down'],
 ])(
@@ -80,15 +82,26 @@ it('times out after 15 s', async () => {
   expect(getFailureReasons()).toEqual(['NOAA didn’t answer within 15 seconds.']);
 });
 
-it('makes a subordinate station Fresh, with an estimated curve, from one request', async () => {
-  network.requestedUrls = [];
+describe('a refreshed subordinate station', () => {
+  let tides;
 
-  await addFreshFavourite(runtime, SUBORDINATE_ID);
+  beforeEach(async () => {
+    network.requestedUrls = [];
+    await addFreshFavourite(runtime, SUBORDINATE_ID);
+    tides = await readTides(runtime, SUBORDINATE_ID);
+  });
 
-  const tides = await readTides(runtime, SUBORDINATE_ID);
-  expect(getCacheStatus(tides, Date.now())).toBe('fresh');
-  expect(getTide(tides, Date.now()).isEstimated).toBe(true);
-  expect(network.requestedUrls).toHaveLength(1);
+  it('is Fresh', () => {
+    expect(getCacheStatus(tides, Date.now())).toBe('fresh');
+  });
+
+  it('has an estimated curve', () => {
+    expect(getTide(tides, Date.now()).isEstimated).toBe(true);
+  });
+
+  it('takes one request', () => {
+    expect(network.requestedUrls).toHaveLength(1);
+  });
 });
 
 it('accepts a reference station that has no curve', async () => {

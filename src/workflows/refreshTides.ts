@@ -1,21 +1,17 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 
 import { reconcileReminders } from './reconcileReminders';
-import { type Runtime, useRuntime } from './runtime';
-import { FAVOURITES_KEY, STATIONS_KEY, TIDES_KEY } from '../db/queryKeys';
-import { invalidateQueries } from '../features/errors/createQueryClient';
+import { type Runtime } from './runtime';
+import { TIDES_KEY } from '../db/queryKeys';
+import { ExplainedError } from '../features/errors/describeError';
 import { runWithBanner } from '../features/errors/failureStore';
 import { runMutation } from '../features/errors/runMutation';
-import { fetchPredictions, fetchStations } from '../features/tides/data/noaaClient';
+import { fetchPredictions } from '../features/tides/data/noaaClient';
 import {
-  addFavourite,
   findFetchedAtMs,
-  findStation,
-  hasDownloadedStations,
+  findStationTides,
   listFavouriteIds,
-  removeFavourite,
   replacePredictions,
-  replaceStations,
 } from '../features/tides/data/tideRepository';
 import { t } from '../i18n/translate';
 import { HOUR_MS } from '../lib/time';
@@ -24,9 +20,16 @@ const MAX_CACHE_AGE_MS = 12 * HOUR_MS;
 const REFRESH_KEY = ['refreshTides'];
 
 async function refreshStation({ database, services }: Runtime, stationId: string): Promise<void> {
-  const station = await database.read((session) => findStation(session, stationId));
-  if (!station) throw new Error(`stationId ${stationId} is in no station list`);
-  const predictions = await fetchPredictions(services.network.fetch, station, Date.now());
+  const cached = await database.read((session) => findStationTides(session, stationId));
+  if (!cached) throw new Error(`stationId ${stationId} is in no station list`);
+  const predictions = await fetchPredictions(services.network.fetch, cached.station, Date.now());
+  // NOAA answers an outage and a station without a curve with the same error body.
+  if (predictions.curve.length === 0 && cached.curve.some(({ timeMs }) => timeMs > Date.now())) {
+    throw new ExplainedError(
+      `stationId ${stationId} has lost its curve`,
+      t('tides.noaaErrors.noData'),
+    );
+  }
   await database.write((session) =>
     replacePredictions(session, stationId, predictions, Date.now()),
   );
@@ -60,37 +63,6 @@ export function refreshOutdatedStations(runtime: Runtime, stationIds?: string[])
   });
 }
 
-/** Downloads NOAA's station list, once. Offline it does nothing: the bundled list serves instead. */
-export function downloadStationList({
-  database,
-  failures,
-  queryClient,
-  services,
-}: Runtime): Promise<void> {
-  return runWithBanner(failures, t('tides.stationListFailed'), async () => {
-    if ((await database.read(hasDownloadedStations)) || !(await services.network.isOnline()))
-      return;
-    const stations = await fetchStations(services.network.fetch);
-    await database.write((session) => replaceStations(session, stations));
-    invalidateQueries(queryClient, [STATIONS_KEY, TIDES_KEY]);
-  });
-}
-
 export function useIsRefreshingTides(): boolean {
   return useIsMutating({ mutationKey: REFRESH_KEY }) > 0;
-}
-
-export function useSetFavourite(): (change: { stationId: string; isFavourite: boolean }) => void {
-  const runtime = useRuntime();
-  return useMutation({
-    mutationFn: ({ stationId, isFavourite }: { stationId: string; isFavourite: boolean }) =>
-      runtime.database.write((session) =>
-        (isFavourite ? addFavourite : removeFavourite)(session, stationId),
-      ),
-    meta: { failureTitle: t('tides.favouriteFailed'), invalidates: [FAVOURITES_KEY] },
-    onSuccess(_result, { stationId, isFavourite }) {
-      runtime.services.system.playSuccessHaptic();
-      void (isFavourite ? refreshStations(runtime, [stationId]) : reconcileReminders(runtime));
-    },
-  }).mutate;
 }

@@ -21,11 +21,19 @@ describe('check 3: moving 40 m with a radius of 20 m', () => {
     expect(runtime.services.alarm.isSounding).toBe(false);
   });
 
-  it('sounds, notifies and fills the screen after 3 fixes', async () => {
-    await emitFixes(runtime, createFixesAt([40]));
+  describe('after 3 fixes', () => {
+    beforeEach(() => emitFixes(runtime, createFixesAt([40])));
 
-    expect(runtime.services.alarm.isSounding).toBe(true);
-    expect(listDeliveredTitles(runtime)).toEqual(['Anchor is dragging']);
-    expect(screen.getByText(/radius 66 ft/)).toBeOnTheScreen();
+    it('sounds', () => {
+      expect(runtime.services.alarm.isSounding).toBe(true);
+    });
+
+    it('notifies', () => {
+      expect(listDeliveredTitles(runtime)).toEqual(['Anchor is dragging']);
+    });
+
+    it('fills the screen', () => {
+      expect(screen.getByText(/radius 66 ft/)).toBeOnTheScreen();
+    });
   });
 });

@@ -2,7 +2,7 @@ import { getTableName } from 'drizzle-orm';
 
 import { ALL_TABLES } from '../../src/db/allTables';
 import { saveBoat } from '../../src/features/boat/boatRepository';
-import { createMaintenanceEntry } from '../../src/features/maintenance/dueRules';
+import { createMaintenanceEntry } from '../../src/features/maintenance/maintenanceEntry';
 import { saveMaintenanceEntry } from '../../src/features/maintenance/maintenanceRepository';
 import { saveSpot } from '../../src/features/spots/spotRepository';
 import { saveTideReminder } from '../../src/workflows/saveTideReminder';

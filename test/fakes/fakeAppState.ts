@@ -6,12 +6,15 @@ export interface FakeAppState extends AppStateService {
 }
 
 export function createFakeAppState(): FakeAppState {
-  const listeners: (() => void)[] = [];
+  const listeners = new Set<() => void>();
   let isForeground = true;
   return {
     isForeground: () => isForeground,
-    addChangeListener: (listener) => void listeners.push(listener),
-    removeListeners: () => void listeners.splice(0),
+    addChangeListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    removeListeners: () => listeners.clear(),
     setForeground(nextIsForeground) {
       isForeground = nextIsForeground;
       for (const listener of listeners) listener();

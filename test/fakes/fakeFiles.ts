@@ -89,6 +89,7 @@ export function createFakeFiles(): FakeFiles {
       }
     },
     deleteTemporaryFile: (uri) => fake.deletePath(pathsByUri.get(uri) ?? uri),
+    deleteAllTemporaryFiles: () => fake.deletePath('tmp'),
   };
   return fake;
 }

@@ -1,7 +1,10 @@
-import type { LocalNotification, NotificationService } from '../../src/services/notifications';
+import type {
+  LocalNotification,
+  NotificationAccess,
+  NotificationService,
+} from '../../src/services/notifications';
 
-export interface FakeNotifications extends NotificationService {
-  isGranted: boolean;
+export interface FakeNotifications extends NotificationService, NotificationAccess {
   listPending: () => LocalNotification[];
   /** Every delivery so far, oldest first. A pending notification is delivered by the clock alone. */
   listDelivered: () => LocalNotification[];
@@ -24,8 +27,14 @@ export function createFakeNotifications(): FakeNotifications {
 
   const fake: FakeNotifications = {
     isGranted: true,
+    isDoNotDisturbOn: false,
+    isAlarmChannelMuted: false,
     openExactAlarmSettings: null,
-    getAccess: async () => ({ isGranted: fake.isGranted, isDoNotDisturbOn: false }),
+    getAccess: async () => ({
+      isGranted: fake.isGranted,
+      isDoNotDisturbOn: fake.isDoNotDisturbOn,
+      isAlarmChannelMuted: fake.isAlarmChannelMuted,
+    }),
     requestPermission: async () => fake.isGranted,
     async schedule(notification) {
       deliverDueNotifications();

@@ -104,12 +104,18 @@ async function readData(runtime) {
 async function pressWithFault({ sqlite, files }, buttonName, faultIndex) {
   let operationIndex = -1;
   let hasCommitted = false;
-  sqlite.onStatement = files.onWrite = (source?) => {
-    if (!hasCommitted && (operationIndex += 1) === faultIndex) throw new Error('disk I/O error');
-    hasCommitted ||= source === 'COMMIT';
-  };
+  function countOperation(source?) {
+    if (hasCommitted) return;
+    operationIndex += 1;
+    if (operationIndex === faultIndex) throw new Error('disk I/O error');
+    hasCommitted = source === 'COMMIT';
+  }
+
+  sqlite.onStatement = countOperation;
+  files.onWrite = countOperation;
   await pressButton(buttonName);
-  sqlite.onStatement = files.onWrite = null;
+  sqlite.onStatement = null;
+  files.onWrite = null;
   return operationIndex >= faultIndex;
 }
 
@@ -137,3 +143,25 @@ it.each(Object.keys(SCENARIOS))(
     expect(await readData(runtime)).toEqual(dataAfter);
   },
 );
+
+it.each([
+  ['deleting a trip', 'files', 'deletePath'],
+  ['turning the demo off', 'keyValue', 'setItem'],
+  ['turning the demo off', 'notifications', 'listPendingIds'],
+  ['a tide refresh', 'notifications', 'listPendingIds'],
+  ['a restore', 'keyValue', 'setItem'],
+  ['a restore', 'notifications', 'listPendingIds'],
+])('%s recovers on Retry when %s.%s fails after the commit', async (name, service, method) => {
+  const { runtime, buttonName } = await prepareScenario(name);
+  const fault = jest.spyOn(runtime.services[service], method).mockImplementation(() => {
+    throw new Error('disk I/O error');
+  });
+  await pressButton(buttonName);
+  fault.mockRestore();
+  const retriedMethod = jest.spyOn(runtime.services[service], method);
+
+  await pressButton('Retry');
+
+  expect(retriedMethod).toHaveBeenCalled();
+  expect(runtime.failures.getState().failures).toEqual([]);
+});

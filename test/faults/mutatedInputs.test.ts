@@ -10,8 +10,8 @@ import { FIXED_HILO_RESPONSE, getStation, SUBORDINATE_ID } from '../factories/ti
 import { createBackupBytes, importText, restoreBytes } from '../factories/transfer';
 import { launchRuntime } from '../launchRuntime';
 
-/** Returns the errors without a reason for the user that mutations of `bytes` cause. */
-async function findUnexplainedErrors(bytes, readBytes) {
+/** Expects mutations of `bytes` to be refused, each with a reason for the user. */
+async function expectExplainedRefusals(bytes, readBytes) {
   const edits = fc.record({
     index: fc.noBias(fc.nat(bytes.length - 1)),
     deleteCount: fc.constantFrom(0, 1, 1, 1, 20, Infinity),
@@ -23,47 +23,43 @@ async function findUnexplainedErrors(bytes, readBytes) {
     await readBytes(mutatedBytes).catch((error) => errors.push(error));
   }
   expect(errors.length).toBeGreaterThan(30);
-  return errors.filter((error) => !(error instanceof ExplainedError));
+  expect(errors.filter((error) => !(error instanceof ExplainedError))).toEqual([]);
 }
 
 it('explains every refusal of a mutated GPX file', async () => {
   const gpx = createGpx(createWaypointXml('A') + createTrackXml(createRun({ distanceM: 60 })));
 
-  expect(
-    await findUnexplainedErrors(strToU8(gpx), async (bytes) =>
-      importText(await launchRuntime(), bytes),
-    ),
-  ).toEqual([]);
+  await expectExplainedRefusals(strToU8(gpx), async (bytes) =>
+    importText(await launchRuntime(), bytes),
+  );
 });
 
 it('explains every refusal of a mutated backup', async () => {
   const backup = await createBackupBytes((await launchWithLog()).runtime);
 
-  expect(
-    await findUnexplainedErrors(backup, async (bytes) =>
-      restoreBytes(await launchRuntime(), bytes),
-    ),
-  ).toEqual([]);
-});
-
-it('explains every refusal of a mutated manifest inside a valid archive', async () => {
-  const entries = unzipSync(await createBackupBytes((await launchWithLog()).runtime));
-
-  const errors = await findUnexplainedErrors(entries['manifest.json'], async (bytes) =>
-    restoreBytes(await launchRuntime(), zipSync({ ...entries, 'manifest.json': bytes })),
+  await expectExplainedRefusals(backup, async (bytes) =>
+    restoreBytes(await launchRuntime(), bytes),
   );
-
-  expect(errors).toEqual([]);
 });
+
+it.each(['manifest', 'trips', 'tracks', 'spots', 'catches', 'maintenance'])(
+  'explains every refusal of mutated %s inside a valid archive',
+  async (pathPrefix) => {
+    const entries = unzipSync(await createBackupBytes((await launchWithLog()).runtime));
+    const path = Object.keys(entries).find((entryPath) => entryPath.startsWith(pathPrefix));
+
+    await expectExplainedRefusals(entries[path], async (bytes) =>
+      restoreBytes(await launchRuntime(), zipSync({ ...entries, [path]: bytes })),
+    );
+  },
+);
 
 it('explains every refusal of a mutated NOAA response', async () => {
-  const errors = await findUnexplainedErrors(strToU8(FIXED_HILO_RESPONSE.body), (bytes) =>
+  await expectExplainedRefusals(strToU8(FIXED_HILO_RESPONSE.body), (bytes) =>
     fetchPredictions(
       async () => ({ status: 200, text: async () => strFromU8(bytes) }),
       getStation(SUBORDINATE_ID),
       Date.now(),
     ),
   );
-
-  expect(errors).toEqual([]);
 });

@@ -20,7 +20,7 @@ interface Channel {
   stopChannel: () => void | Promise<void>;
 }
 
-function driveChannel(
+function createChannelController(
   failures: FailureStore,
   { failureTitle, repeatIntervalMs, startChannel, stopChannel }: Channel,
 ): SetAlarm {
@@ -47,7 +47,7 @@ export function createAlarmChannels(
   failures: FailureStore,
 ): SetAlarm {
   const channels = [
-    driveChannel(failures, {
+    createChannelController(failures, {
       failureTitle: t('anchor.failures.notification'),
       repeatIntervalMs: REPEAT_INTERVAL_MS,
       startChannel: (message) =>
@@ -59,13 +59,13 @@ export function createAlarmChannels(
         }),
       stopChannel: () => notifications.cancel(NOTIFICATION_ID),
     }),
-    driveChannel(failures, {
+    createChannelController(failures, {
       failureTitle: t('anchor.failures.sound'),
       repeatIntervalMs: 0,
       startChannel: () => alarm.startSound(),
       stopChannel: () => alarm.stopSound(),
     }),
-    driveChannel(failures, {
+    createChannelController(failures, {
       failureTitle: t('anchor.failures.vibration'),
       repeatIntervalMs: REPEAT_INTERVAL_MS,
       startChannel: () => alarm.startVibration(),

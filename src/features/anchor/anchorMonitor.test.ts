@@ -76,11 +76,12 @@ describe('drag alarm, with no UI mounted', () => {
           ...createFix({ ...step, timestampMs: Date.now() + (index + 1) * 2000 }),
         }));
         const usableFixes = fixes.filter(({ accuracyM }) => accuracyM <= 30);
-        const runIndex = usableFixes
-          .map(({ northM }) => (northM > 40 ? 'o' : 'i'))
-          .join('')
-          .indexOf('ooo');
-        const expectedStartMs = runIndex < 0 ? Infinity : usableFixes[runIndex + 2].timestampMs;
+        const thirdOutsideFix = usableFixes.find(
+          (_fix, index) =>
+            index >= 2 &&
+            usableFixes.slice(index - 2, index + 1).every(({ northM }) => northM > 40),
+        );
+        const expectedStartMs = thirdOutsideFix?.timestampMs ?? Infinity;
 
         const batch = [];
         for (const fix of fixes) {
@@ -167,6 +168,7 @@ describe.each([
     runtime.services[service][member] = injectFault;
 
     for (const fix of createFixesAt([45, 45, 45])) void deliverFixes(runtime, [fix]);
+    // A delivery can hang, so it is not awaited. It starts after one flush and needs another.
     await flushPromises();
     await flushPromises();
 
@@ -269,9 +271,7 @@ it('leaves no alarm, notification or GPS running after Stop', async () => {
   await flushPromises();
 
   const { alarm, notifications, location } = runtime.services;
-  expect([alarm.isSounding, notifications.listPending(), location.isTaskRunning]).toEqual([
-    false,
-    [],
-    false,
-  ]);
+  expect(alarm.isSounding).toBe(false);
+  expect(notifications.listPending()).toEqual([]);
+  expect(location.isTaskRunning).toBe(false);
 });

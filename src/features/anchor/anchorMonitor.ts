@@ -1,4 +1,4 @@
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
 import { createAlarmChannels } from './alarmChannels';
 import { findWatch, replaceWatch } from './anchorRepository';
@@ -21,6 +21,7 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import { SECOND_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
 import type { Services } from '../../services/services';
+import { useForegroundStore } from '../../services/useForegroundValue';
 import { type FailureStore, runWithBanner } from '../errors/failureStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
@@ -35,7 +36,8 @@ interface MonitorState {
 /** Holds the watch in memory, so that an alarm never waits for the database. */
 export interface AnchorMonitor extends StoreApi<MonitorState> {
   restoreWatch: () => Promise<void>;
-  // The following take effect at once and never reject; they resolve when all side effects have.
+  // The following take effect at once and resolve after their side effects, whose failures go to
+  // the banner. A radius out of range is a RangeError.
   startWatch: (circle: AnchorCircle, tripId: string | null) => Promise<void>;
   changeCircle: (changes: Partial<AnchorCircle>) => Promise<void>;
   recordFixes: (fixes: LocationFix[]) => Promise<void>;
@@ -72,7 +74,7 @@ export function createAnchorMonitor(
     savedWatch = watch;
   }
 
-  async function checkBattery(): Promise<void> {
+  async function updateBatteryWarning(): Promise<void> {
     if (Math.abs(Date.now() - batteryCheckedAtMs) < BATTERY_CHECK_INTERVAL_MS) return;
     const hasLowBattery = await isBatteryLow(services);
     batteryCheckedAtMs = Date.now();
@@ -92,7 +94,7 @@ export function createAnchorMonitor(
       runWithBanner(failures, t('anchor.failures.watchdog'), () =>
         syncWatchdog(store.getState().watch),
       ),
-      runWithBanner(failures, t('anchor.failures.battery'), checkBattery),
+      runWithBanner(failures, t('anchor.failures.battery'), updateBatteryWarning),
       runWithBanner(failures, t('anchor.failures.save'), () => enqueueWrite(saveWatch)),
     ]);
   }
@@ -107,6 +109,8 @@ export function createAnchorMonitor(
   return {
     ...store,
     async restoreWatch() {
+      // A retried startup must not replace the running watch with its last saved state.
+      if (store.getState().watch) return;
       savedWatch = await database.read(findWatch);
       if (savedWatch) void setWatch(savedWatch);
     },
@@ -136,5 +140,5 @@ export const [AnchorMonitorContext, useAnchorMonitor] =
 
 /** Selects a value from the active watch, or returns null when there is none. */
 export function useAnchorWatch<Value>(selectValue: (watch: AnchorWatch) => Value): Value | null {
-  return useStore(useAnchorMonitor(), ({ watch }) => watch && selectValue(watch));
+  return useForegroundStore(useAnchorMonitor(), ({ watch }) => watch && selectValue(watch));
 }

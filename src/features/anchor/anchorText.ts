@@ -27,6 +27,6 @@ export function describeAlarm(
     body:
       kind === 'drag'
         ? describeDrift(watch, lengthUnit)
-        : t('anchor.noPositionSince', { time: formatTime(watch.lastContactAtMs).text }),
+        : t('anchor.noPositionSince', { time: formatTime(watch.fixReceivedAtMs).text }),
   };
 }

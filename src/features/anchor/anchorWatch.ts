@@ -33,7 +33,7 @@ export interface AnchorWatch extends AnchorCircle {
   /** The timestamp of the last usable fix, which orders fixes. */
   lastFixAtMs: number;
   /** The same instant by the phone's clock, which measures the loss of GPS. */
-  lastContactAtMs: number;
+  fixReceivedAtMs: number;
   outsideFixCount: number;
   alarm: Alarm | null;
   /** When each cause of an alarm was acknowledged. Null again once that cause has ended. */
@@ -63,7 +63,7 @@ export function createWatch(
     boat: anchor,
     trail: [anchor],
     lastFixAtMs: nowMs - 1,
-    lastContactAtMs: nowMs,
+    fixReceivedAtMs: nowMs,
     outsideFixCount: 0,
     alarm: null,
     acknowledgedAtMs: { drag: null, gpsLost: null },
@@ -101,21 +101,21 @@ export function reduceWatch(
     boat,
     trail: extendTrail(previousWatch.trail, boat),
     lastFixAtMs: fix.timestampMs,
-    lastContactAtMs: Math.min(fix.timestampMs, nowMs),
+    fixReceivedAtMs: Math.min(fix.timestampMs, nowMs),
     outsideFixCount: isOutside ? previousWatch.outsideFixCount + 1 : 0,
     acknowledgedAtMs: {
       drag: isOutside ? previousWatch.acknowledgedAtMs.drag : null,
       gpsLost: null,
     },
   };
-  return checkDrag(watch, watch.lastContactAtMs);
+  return checkDrag(watch, watch.fixReceivedAtMs);
 }
 
 /** Applies the passing of time: the end of a silence, and the loss of GPS. */
 export function checkWatch(previousWatch: AnchorWatch, nowMs: number): AnchorWatch {
   const watch = checkDrag(previousWatch, nowMs);
   // The clock was set back: measure from now.
-  if (watch.lastContactAtMs > nowMs) return { ...watch, lastContactAtMs: nowMs };
+  if (watch.fixReceivedAtMs > nowMs) return { ...watch, fixReceivedAtMs: nowMs };
   return isGpsLost(watch, nowMs) && watch.alarm === null
     ? raiseAlarm(watch, 'gpsLost', nowMs)
     : watch;
@@ -135,7 +135,7 @@ function isDragging(watch: AnchorWatch): boolean {
 }
 
 function isGpsLost(watch: AnchorWatch, nowMs: number): boolean {
-  return nowMs - watch.lastContactAtMs >= GPS_TIMEOUT_MS;
+  return nowMs - watch.fixReceivedAtMs >= GPS_TIMEOUT_MS;
 }
 
 function checkDrag(watch: AnchorWatch, timeMs: number): AnchorWatch {

@@ -7,14 +7,15 @@ import type { NotificationService } from '../../services/notifications';
 
 const POSTPONE_INTERVAL_MS = 30 * SECOND_MS;
 const DELAYS_SEC = [90, 105, 120, 150, 180, 300, 600];
+export const WATCHDOG_NOTIFICATION_COUNT = DELAYS_SEC.length;
 
 function getNotificationId(index: number): string {
   return `${ANCHOR_NOTIFICATION_PREFIX}watchdog:${index}`;
 }
 
 /** An acknowledged loss of GPS postpones the series until the silence is over. */
-function getCountdownStartMs({ lastContactAtMs, acknowledgedAtMs }: AnchorWatch): number {
-  if (acknowledgedAtMs.gpsLost === null) return lastContactAtMs;
+function getCountdownStartMs({ fixReceivedAtMs, acknowledgedAtMs }: AnchorWatch): number {
+  if (acknowledgedAtMs.gpsLost === null) return fixReceivedAtMs;
   return acknowledgedAtMs.gpsLost + SILENCE_DURATION_MS - GPS_TIMEOUT_MS;
 }
 
@@ -38,6 +39,8 @@ export function createWatchdog(
   async function postponeSeries(watch: AnchorWatch): Promise<void> {
     const startMs = getCountdownStartMs(watch);
     if (Math.abs(startMs - scheduledStartMs) < POSTPONE_INTERVAL_MS) return;
+    // iOS refuses to schedule without the permission, which the user may be about to grant.
+    if (!(await notifications.getAccess()).isGranted) return;
     // After a restart the last fix can be old, and a time in the past cannot be scheduled.
     const baseMs = Math.max(startMs, Date.now() - GPS_TIMEOUT_MS);
     await Promise.all(

@@ -5,7 +5,7 @@ import type { Boat } from './boatRepository';
 import { formatEngineHours, formatMeasurement } from '../../i18n/formatQuantity';
 import { joinDetails, t } from '../../i18n/translate';
 import { UNIT_FAMILIES } from '../../lib/units';
-import { NIGHT_SHADE_COLOR, radius } from '../../theme/tokens';
+import { HERO_SHADE_COLOR, radius } from '../../theme/tokens';
 import { HeroCard } from '../../ui/HeroCard';
 import { Icon } from '../../ui/Icon';
 import { Instrument } from '../../ui/Instrument';
@@ -24,7 +24,7 @@ export function BoatCard({
   const lengthUnit = useSetting('lengthUnit');
   const isOwnBoat = boat?.isDemo === false;
   const description = boat
-    ? joinDetails(boat.type, boat.isDemo ? t('boat.demoBoat') : boat.engine)
+    ? joinDetails(boat.type, boat.isDemo ? t('common.demo') : boat.engine)
     : t('boat.addMessage');
   return (
     <Touchable label={t(isOwnBoat ? 'boat.edit' : 'boat.add')} onPress={onPress}>
@@ -66,5 +66,5 @@ export function BoatCard({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 56, height: 56, borderRadius: radius.input, backgroundColor: NIGHT_SHADE_COLOR },
+  tile: { width: 56, height: 56, borderRadius: radius.input, backgroundColor: HERO_SHADE_COLOR },
 });

@@ -4,6 +4,9 @@ import type { Catch } from './catchRecord';
 import type { Session } from '../../db/database';
 import { matchOlderRows, matchSearchQuery, PAGE_SIZE, type PageCursor } from '../../db/listQuery';
 import { catches } from '../../db/schema/catches';
+import { trips } from '../../db/schema/trips';
+import { waypoints } from '../../db/schema/waypoints';
+import { selectExistingId } from '../../db/selectExistingId';
 import { formatDate } from '../../i18n/formatTime';
 import { toSearchText } from '../../lib/searchText';
 
@@ -22,12 +25,20 @@ export function toCatchRow(record: Catch): typeof catches.$inferSelect {
 
 /** Inserts `record`, or updates the catch with its ID, so that a repeated save adds no duplicate. */
 export async function saveCatch(session: Session, record: Catch): Promise<void> {
-  const row = toCatchRow(record);
+  const row = {
+    ...toCatchRow(record),
+    tripId: selectExistingId(trips.id, record.tripId),
+    waypointId: selectExistingId(waypoints.id, record.waypointId),
+  };
   await session.insert(catches).values(row).onConflictDoUpdate({ target: catches.id, set: row });
 }
 
 export async function findCatch(session: Session, id: string): Promise<Catch | null> {
   return (await session.select().from(catches).where(eq(catches.id, id)).get()) ?? null;
+}
+
+export async function hasCatchAt(session: Session, caughtAtMs: number): Promise<boolean> {
+  return (await session.$count(catches, eq(catches.caughtAtMs, caughtAtMs))) > 0;
 }
 
 /** Returns one page of catches, newest first. */

@@ -32,7 +32,7 @@ function EntryRow({ entry, siblings, onOpenForm }: EntryRowProps): ReactElement 
   return (
     <ListRow
       title={name}
-      subtitle={isChecklistItem(entry) ? undefined : t('spots.category')}
+      subtitle={isChecklistItem(entry) ? undefined : t('common.category')}
       leading={<Icon name="pencil-outline" color="primary" size={20} />}
       onPress={() => onOpenForm(entry)}
       control={

@@ -101,5 +101,9 @@ export function ChecklistView({ categories, items }: Checklist): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  item: { minHeight: touchSize.underway, paddingHorizontal: 14, paddingVertical: spacing.sm },
+  item: {
+    minHeight: touchSize.underway,
+    paddingHorizontal: spacing.inset,
+    paddingVertical: spacing.sm,
+  },
 });

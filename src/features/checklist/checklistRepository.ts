@@ -59,12 +59,12 @@ export async function insertInitialChecklist(session: Session): Promise<void> {
 
 function serializeChecklist({ categories, items }: Checklist): string {
   return [...categories, ...items]
-    .map((entry) => JSON.stringify(entry, Object.keys(entry).sort()))
+    .map((entry) => JSON.stringify([entry.id, entry.name, entry.sortOrder]))
     .sort()
     .join();
 }
 
-/** True when the checklist is the initial one, with nothing edited or ticked. */
+/** True when the checklist is the initial one, whatever is ticked. */
 export async function hasInitialChecklist(session: Session): Promise<boolean> {
   return serializeChecklist(await getChecklist(session)) === serializeChecklist(INITIAL_CHECKLIST);
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { t } from '../../i18n/translate';
 import type { NotificationAccess } from '../../services/notifications';
 import { useServices } from '../../services/services';
 
@@ -11,7 +12,12 @@ export function useDeviceQuery<Data>(
   name: string,
   readState: () => Promise<Data>,
 ): Data | undefined {
-  return useQuery({ queryKey: [DEVICE_KEY, name], queryFn: () => readState(), staleTime: 0 }).data;
+  return useQuery({
+    queryKey: [DEVICE_KEY, name],
+    queryFn: () => readState(),
+    staleTime: 0,
+    meta: { failureTitle: t('errors.readDevice') },
+  }).data;
 }
 
 export function useNotificationAccess(): NotificationAccess | undefined {

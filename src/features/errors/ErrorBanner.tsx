@@ -32,7 +32,7 @@ export function ErrorBanner({ style }: { style?: ViewStyle }): ReactElement | nu
       title={latestFailure.title}
       message={latestFailure.reason}
       action={latestFailure.retry && { label: t('common.retry'), onPress: retryFailures }}
-      onDismiss={dismissFailures}
+      onDismiss={latestFailure.requiresRetry ? undefined : dismissFailures}
       style={style}
     />
   );

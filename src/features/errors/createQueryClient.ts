@@ -12,6 +12,8 @@ import { t } from '../../i18n/translate';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    /** Queries of the database have none. */
+    queryMeta: { failureTitle: string };
     mutationMeta: {
       failureTitle: string;
       /** The first elements of the query keys that the mutation outdates. */
@@ -46,10 +48,11 @@ export function createQueryClient(failureStore: FailureStore): QueryClient {
 
   const queryCache = new QueryCache({
     onSuccess: (_data, { queryHash }) => removeFailure(queryHash),
-    onError(error, { queryHash, queryKey }) {
+    onError(error, { meta, queryHash, queryKey }) {
       addFailure({
         id: queryHash,
-        title: t('errors.read'),
+        title: meta?.failureTitle ?? t('errors.read'),
+        requiresRetry: meta === undefined,
         reason: describeError(error),
         retry: () => queryClient.refetchQueries({ queryKey, exact: true }),
       });

@@ -9,6 +9,8 @@ export interface Failure {
   title: string;
   reason: string;
   retry?: () => Promise<unknown>;
+  /** Hides Dismiss, which would leave a screen loading forever. */
+  requiresRetry?: boolean;
 }
 
 interface FailureState {
@@ -24,8 +26,13 @@ export function createFailureStore(): FailureStore {
   return createStore<FailureState>((setState, getState) => ({
     failures: [],
     addFailure(failure) {
-      const otherFailures = getState().failures.filter(({ id }) => id !== failure.id);
-      setState({ failures: [...otherFailures, failure] });
+      const { failures } = getState();
+      // A repeated failure keeps its index, so that one on every fix does not hide newer ones.
+      setState({
+        failures: failures.some(({ id }) => id === failure.id)
+          ? failures.map((existing) => (existing.id === failure.id ? failure : existing))
+          : [...failures, failure],
+      });
     },
     removeFailure(id) {
       const failures = getState().failures.filter((failure) => failure.id !== id);

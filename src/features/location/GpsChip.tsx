@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { GpsStatus } from './gpsStatus';
 import { useLocationTracker } from './locationTracker';
@@ -7,6 +6,7 @@ import { useGpsStatus } from './useLocation';
 import { useAccessProblem, useGetAccessAction } from './useLocationAccess';
 import { formatLength } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
+import { useForegroundStore } from '../../services/useForegroundValue';
 import type { Tone } from '../../theme/theme';
 import { StatusChip } from '../../ui/StatusChip';
 import { useSetting } from '../settings/settingsStore';
@@ -25,7 +25,7 @@ export function GpsChip({ showsAccuracy = false }: { showsAccuracy?: boolean }):
   const problem = useAccessProblem();
   const getAccessAction = useGetAccessAction();
   const lengthUnit = useSetting('lengthUnit');
-  const accuracy = useStore(useLocationTracker(), ({ latestFix }) =>
+  const accuracy = useForegroundStore(useLocationTracker(), ({ latestFix }) =>
     showsAccuracy && latestFix ? formatLength(latestFix.accuracyM, lengthUnit).text : null,
   );
   return (

@@ -1,5 +1,5 @@
 import { createFixFilter } from './fixFilter';
-import { createFixesAt, NOW_MS } from '../../../test/factories/fixes';
+import { createFix, createFixesAt, NOW_MS } from '../../../test/factories/fixes';
 
 function filterFixes(fixes) {
   return createFixFilter()(fixes, NOW_MS + 60_000);
@@ -17,6 +17,12 @@ it('derives the course when the heading is unknown', () => {
 
 it('derives no speed from a position jump', () => {
   expect(filterFixes(createFixesAt([0, 10, 9000], { speedMs: null })).at(-1).speedMs).toBeNull();
+});
+
+it('derives no speed from a fix of 30 minutes ago', () => {
+  const fixAtHome = createFix({ northM: 20_000, timestampMs: NOW_MS - 30 * 60_000 });
+
+  expect(filterFixes([fixAtHome, createFix({ speedMs: null })]).at(-1).speedMs).toBeNull();
 });
 
 it('sorts a batch and drops its duplicates', () => {

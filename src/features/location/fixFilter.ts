@@ -47,6 +47,8 @@ export function createFixFilter(): FixFilter {
       if (!isFixInOrder(fix, lastAcceptedMs, nowMs)) continue;
 
       lastAcceptedMs = fix.timestampMs;
+      // Motion across a gap is not the boat's: it can be the drive to the ramp.
+      if (!continuesSeries) previousUsableFixes = [];
       acceptedFixes.push(deriveMotion(fix, previousUsableFixes[0]));
       if (isFixUsable(fix)) {
         previousUsableFixes = [...previousUsableFixes, fix].slice(1 - MOTION_FIX_COUNT);

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { isFixFresh } from './fixRules';
 import { getGpsStatus, type GpsStatus } from './gpsStatus';
 import { type LocationState, useLocationTracker } from './locationTracker';
-import { useClock } from '../../lib/clock';
+import { useClock } from '../../services/useClock';
 import { getDistanceM, type Position } from '../../lib/geo';
 import { SECOND_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
+import { useForegroundStore } from '../../services/useForegroundValue';
 
 const ACCESS_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const COARSE_STEP_M = 200;
@@ -42,7 +42,7 @@ export function useLocationUpdates(): void {
 }
 
 export function useLatestFix(source: FixSource): LocationFix | null {
-  return useStore(useLocationTracker(), (state) => selectFix(state, source));
+  return useForegroundStore(useLocationTracker(), (state) => selectFix(state, source));
 }
 
 /** Returns the latest fix until it is 30 s old. Re-renders on every fix. */
@@ -75,7 +75,7 @@ export function useGpsStatus(): GpsStatus {
     return getGpsStatus(access, latestFix, Date.now());
   }
 
-  useStore(tracker, getCurrentStatus);
+  useForegroundStore(tracker, getCurrentStatus);
   return useClock(getCurrentStatus);
 }
 

@@ -43,6 +43,7 @@ export function MaintenanceRow({
     <ListRow
       title={entry.task}
       subtitle={showsOnlyDue ? describeDue(entry) : history}
+      spokenDetails={due?.label}
       leading={<IconTile name="wrench" tone={tone} />}
       trailing={due && due.status !== 'later' && <StatusChip label={due.label} tone={tone} />}
       onPress={onPress}

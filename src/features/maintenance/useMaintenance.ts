@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
 
-import { createMaintenanceEntry, type DueState, getDueState, repeatTask } from './dueRules';
+import { type DueState, getDueState } from './dueRules';
+import { createMaintenanceEntry, repeatTask } from './maintenanceEntry';
 import {
   getMeterHours,
   listMaintenance,
@@ -12,7 +13,7 @@ import { BOAT_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
 import { fromCalendarDate, toCalendarDate } from '../../lib/calendarDate';
-import { useClock } from '../../lib/clock';
+import { useClock } from '../../services/useClock';
 import { useServices } from '../../services/services';
 
 const STATUS_ORDER: DueState['status'][] = ['overdue', 'upcoming', 'later'];

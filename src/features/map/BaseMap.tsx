@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { forwardPresses } from './forwardPresses';
 import { MapAttribution } from './MapAttribution';
 import { MAP_BUTTON_SIZE } from './MapButton';
 import { createMapStyle } from './mapStyle';
@@ -31,7 +32,7 @@ type BaseMapProps = Pick<
  * Fills its parent with the tiles, scale and attribution. A panel with rounded corners is expected
  * to overlap the bottom edge.
  */
-export function BaseMap({ onViewportChange, ...mapProps }: BaseMapProps): ReactElement {
+export function BaseMap({ markers, onViewportChange, ...mapProps }: BaseMapProps): ReactElement {
   const { MapView, tileProvider } = useServices().map;
   const paletteName = usePaletteName();
   const mapStyle = useMemo(
@@ -57,6 +58,10 @@ export function BaseMap({ onViewportChange, ...mapProps }: BaseMapProps): ReactE
       {isFocused && (
         <MapView
           {...mapProps}
+          markers={viewport ? forwardPresses(markers, viewport.zoom) : markers}
+          initialCamera={
+            mapProps.camera ?? (viewport && { center: viewport.center, zoom: viewport.zoom })
+          }
           mapStyle={mapStyle}
           cameraDurationMs={cameraDurationMs}
           onTileError={showTileError}

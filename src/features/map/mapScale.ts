@@ -14,7 +14,7 @@ interface MapScale {
   unit: DistanceUnit | LengthUnit;
 }
 
-function getMetersPerPoint(zoom: number, lat: number): number {
+export function getMetersPerPoint(zoom: number, lat: number): number {
   return (METERS_PER_POINT_AT_ZOOM_0 * Math.cos(degreesToRadians(lat))) / 2 ** zoom;
 }
 

@@ -5,12 +5,12 @@ import { useMapDownloader } from './mapDownloader';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { formatAge } from '../../i18n/formatTime';
 import { joinDetails, t } from '../../i18n/translate';
-import { useCurrentMinuteMs } from '../../lib/clock';
+import { useCurrentMinuteMs } from '../../services/useClock';
 import type { OfflinePack } from '../../services/offlineMaps';
 import type { Tone } from '../../theme/theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { useConfirmDeletion } from '../../ui/ConfirmDialog';
+import { useConfirm, useConfirmDeletion } from '../../ui/ConfirmDialog';
 import { Column, Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StatusChip } from '../../ui/StatusChip';
@@ -25,6 +25,7 @@ const STATUS_TONES: Record<PackStatus, Tone> = {
 
 export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
   const { deletePack, downloadArea, resumePack } = useMapDownloader();
+  const confirm = useConfirm();
   const confirmDeletion = useConfirmDeletion();
   const nowMs = useCurrentMinuteMs();
   const status = getPackStatus(pack, nowMs);
@@ -70,7 +71,7 @@ export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
           <Button
             fill
             variant="tonal"
-            label={t('trips.resume')}
+            label={t('common.resume')}
             onPress={() => void resumePack(pack.id)}
           />
         )}
@@ -79,7 +80,16 @@ export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
             fill
             variant="tonal"
             label={t('offlineMaps.update')}
-            onPress={() => void downloadArea(pack)}
+            onPress={() =>
+              confirm({
+                title: t('offlineMaps.updateTitle'),
+                message: t('offlineMaps.updateMessage'),
+                action: {
+                  label: t('offlineMaps.download'),
+                  onPress: () => void downloadArea(pack),
+                },
+              })
+            }
           />
         )}
       </Row>

@@ -1,6 +1,6 @@
 import { degreesToRadians } from '@turf/helpers';
 
-import { type Bounds, getBoundsAround, type Position } from '../../lib/geo';
+import { type Bounds, getBoundsAround, isInsideBounds, type Position } from '../../lib/geo';
 import { DAY_MS } from '../../lib/time';
 import type { OfflinePack } from '../../services/offlineMaps';
 
@@ -20,6 +20,19 @@ export function getPackStatus(
   // MapLibre reports a pack whose style failed to load as complete, with no tiles.
   if (state === 'inactive' || tileCount === 0) return 'incomplete';
   return nowMs - createdAtMs > MAX_PACK_AGE_MS ? 'outdated' : 'ready';
+}
+
+export function hasBounds(pack: OfflinePack, bounds: Bounds): boolean {
+  return pack.bounds.join() === bounds.join();
+}
+
+/** A download replaces its own incomplete attempt, and any outdated pack around its centre. */
+export function isReplacedBy(pack: OfflinePack, bounds: Bounds, nowMs: number): boolean {
+  const status = getPackStatus(pack, nowMs);
+  if (status === 'incomplete') return hasBounds(pack, bounds);
+  const [west, south, east, north] = bounds;
+  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  return status === 'outdated' && isInsideBounds(center, pack.bounds);
 }
 
 export function getAreaBounds(center: Position): Bounds {

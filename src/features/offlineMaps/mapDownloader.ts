@@ -1,6 +1,6 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { AREA_ZOOMS, estimateSizeBytes } from './mapArea';
+import { AREA_ZOOMS, estimateSizeBytes, hasBounds, isReplacedBy } from './mapArea';
 import { t } from '../../i18n/translate';
 import { createRequiredContext } from '../../lib/requiredContext';
 import { createSerialQueue } from '../../lib/serialQueue';
@@ -24,7 +24,7 @@ interface DownloaderState {
 
 /** None of these rejects: a failure goes to the banner. */
 export interface MapDownloader extends StoreApi<DownloaderState> {
-  /** Replaces a stored area that has the same bounds. */
+  /** Does nothing when the same area is ready or downloading. */
   downloadArea: (area: Area) => Promise<void>;
   /** Lists the packs and, when online, resumes those that were interrupted. */
   resumeDownloads: () => Promise<void>;
@@ -42,19 +42,21 @@ export function createMapDownloader(
   const stalledPollCounts = new Map<string, number>();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  /** Also schedules the next poll while a download is active. */
+  async function reloadPacks(): Promise<void> {
+    const packs = await offlineMaps.listPacks();
+    store.setState({ packs });
+    clearTimeout(timeoutId);
+    if (!packs.some(({ state }) => state === 'active')) return;
+    timeoutId = setTimeout(
+      () => void changePacks(t('offlineMaps.listFailed'), pauseStalledPacks),
+      POLL_INTERVAL_MS,
+    );
+  }
+
   function changePacks(failureTitle: string, operation: () => Promise<void>): Promise<void> {
     return runWithBanner(failures, failureTitle, () =>
-      enqueueTask(async () => {
-        await operation();
-        const packs = await offlineMaps.listPacks();
-        store.setState({ packs });
-        clearTimeout(timeoutId);
-        if (!packs.some(({ state }) => state === 'active')) return;
-        timeoutId = setTimeout(
-          () => void changePacks(t('offlineMaps.listFailed'), pauseStalledPacks),
-          POLL_INTERVAL_MS,
-        );
-      }),
+      enqueueTask(() => operation().finally(reloadPacks)),
     );
   }
 
@@ -91,14 +93,16 @@ export function createMapDownloader(
   }
 
   async function startDownload({ name, bounds }: Area): Promise<void> {
+    const packs = await offlineMaps.listPacks();
+    const replacedPacks = packs.filter((pack) => isReplacedBy(pack, bounds, Date.now()));
+    const keptPacks = packs.filter((pack) => !replacedPacks.includes(pack));
+    if (keptPacks.some((pack) => hasBounds(pack, bounds))) return;
+
     await assertOnline();
     assertFreeSpace(files, estimateSizeBytes(bounds));
-    const oldPack = store.getState().packs?.find((pack) => pack.bounds.join() === bounds.join());
-    if (oldPack) {
-      // MapLibre would reuse the old tiles instead of downloading them again.
-      await offlineMaps.deletePack(oldPack.id);
-      await offlineMaps.clearTileCache();
-    }
+    // MapLibre would reuse the old tiles instead of downloading them again.
+    for (const { id } of replacedPacks) await offlineMaps.deletePack(id);
+    if (replacedPacks.length > 0) await offlineMaps.clearTileCache();
     await offlineMaps.createPack({ name, bounds, ...AREA_ZOOMS, createdAtMs: Date.now() });
   }
 

@@ -3,7 +3,9 @@ import { and, between, desc, eq, gte, lte, or, type SQL } from 'drizzle-orm';
 
 import type { Session } from '../../db/database';
 import { matchOlderRows, matchSearchQuery, PAGE_SIZE, type PageCursor } from '../../db/listQuery';
+import { trips } from '../../db/schema/trips';
 import { waypoints } from '../../db/schema/waypoints';
+import { selectExistingId } from '../../db/selectExistingId';
 import { t } from '../../i18n/translate';
 import {
   type Bounds,
@@ -14,12 +16,12 @@ import {
 } from '../../lib/geo';
 import { toSearchText } from '../../lib/searchText';
 
-type SpotRow = typeof waypoints.$inferSelect;
+type WaypointRow = typeof waypoints.$inferSelect;
 /** The data model's Waypoint. Users know every category of it as a spot. */
-export type Spot = Omit<SpotRow, 'searchText'>;
+export type Spot = Omit<WaypointRow, 'searchText'>;
 export type SpotPin = Pick<Spot, 'id' | 'name' | 'category' | 'lat' | 'lon' | 'isDemo'>;
 
-export function toSpotRow(spot: Spot): SpotRow {
+export function toSpotRow(spot: Spot): WaypointRow {
   return {
     ...spot,
     searchText: toSearchText(spot.name, spot.notes, t(`spots.categories.${spot.category}`)),
@@ -28,7 +30,7 @@ export function toSpotRow(spot: Spot): SpotRow {
 
 /** Inserts `spot`, or updates the spot with its ID, so that a repeated save adds no duplicate. */
 export async function saveSpot(session: Session, spot: Spot): Promise<void> {
-  const row = toSpotRow(spot);
+  const row = { ...toSpotRow(spot), tripId: selectExistingId(trips.id, spot.tripId) };
   await session
     .insert(waypoints)
     .values(row)

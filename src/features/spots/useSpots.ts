@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { deleteSpot, findSpot, listSpots, listTripSpots, type Spot } from './spotRepository';
 import { useDatabase } from '../../db/database';
-import { SPOTS_KEY } from '../../db/queryKeys';
+import { CATCHES_KEY, SPOTS_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
 import { t } from '../../i18n/translate';
@@ -25,7 +25,7 @@ export function useDeleteSpot(onDeleted?: () => void): (id: string) => void {
   const database = useDatabase();
   return useMutation({
     mutationFn: (id: string) => database.write((session) => deleteSpot(session, id)),
-    meta: { failureTitle: t('spots.deleteFailed'), invalidates: [SPOTS_KEY] },
+    meta: { failureTitle: t('spots.deleteFailed'), invalidates: [SPOTS_KEY, CATCHES_KEY] },
     onSuccess: onDeleted,
   }).mutate;
 }

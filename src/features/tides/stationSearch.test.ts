@@ -1,5 +1,4 @@
 import { getBundledStations } from './data/bundledFiles';
-import { toDisplayName } from './stationName';
 import { createStationSearch, sortStations } from './stationSearch';
 
 const searchStations = createStationSearch(getBundledStations());
@@ -19,13 +18,4 @@ it('sorts matches nearest first', () => {
   const [nearest] = sortStations(searchStations('portland'), { lat: 45.5, lon: -122.7 });
 
   expect(nearest.state).toBe('OR');
-});
-
-it.each([
-  ['NEWPORT', 'Newport'],
-  ['SAN FRANCISCO (Golden Gate)', 'San Francisco (Golden Gate)'],
-  ['CBBT, CHESAPEAKE CHANNEL', 'CBBT, Chesapeake Channel'],
-  ['Fort Matanzas, ICWW', 'Fort Matanzas, ICWW'],
-])('displays %s as %s', (noaaName, expectedName) => {
-  expect(toDisplayName(noaaName)).toBe(expectedName);
 });

@@ -1,12 +1,9 @@
 import fc from 'fast-check';
 
 import { estimateEvents } from './data/estimates';
-import { listFishingWindows } from './fishingWindows';
-import { getDaylight, getMoonPhase, listNightRanges } from './sky';
 import { getCacheStatus, getTide, listTideEvents } from './tide';
-import { createEvent, createTides, getStation } from '../../../test/factories/tides';
+import { createEvent, createTides } from '../../../test/factories/tides';
 import { DAY_MS, HOUR_MS } from '../../lib/time';
-import { getDayRange } from '../../lib/timeZone';
 
 const LOW = createEvent('low', '2027-06-11T19:27-04:00', 0);
 const HIGH = createEvent('high', '2027-06-12T01:40-04:00', 1.2);
@@ -123,48 +120,5 @@ describe('getCacheStatus', () => {
 
   it('is none when there are only estimates', () => {
     expect(getCacheStatus(createTides(), MIDWAY_MS)).toBe('none');
-  });
-});
-
-it('has fishing windows of 2 h around each event and midway between them', () => {
-  const windows = listFishingWindows(TIDES, { startMs: LOW.timeMs, endMs: HIGH.timeMs });
-
-  expect(windows).toEqual(
-    [
-      ['turn', LOW.timeMs],
-      ['flow', MIDWAY_MS],
-      ['turn', HIGH.timeMs],
-    ].map(([kind, centerMs]) => ({ kind, startMs: centerMs - HOUR_MS, endMs: centerMs + HOUR_MS })),
-  );
-});
-
-describe('sky', () => {
-  it.each([
-    ['2027-06-21', 'polarDay'],
-    ['2027-12-21', 'polarNight'],
-  ])('Prudhoe Bay on %s has a %s', (date, expectedDaylight) => {
-    expect(
-      getDaylight(getStation('9497645'), getDayRange(Date.parse(date), 'America/Anchorage')),
-    ).toBe(expectedDaylight);
-  });
-
-  it('has one short night at Nome, where the June sun sets after midnight', () => {
-    const day = getDayRange(Date.parse('2027-06-21'), 'America/Nome');
-
-    const nights = listNightRanges(getStation('9468756'), day);
-
-    expect(
-      nights.map(({ startMs, endMs }) =>
-        [startMs, endMs].map((timeMs) => Math.floor((timeMs - day.startMs) / HOUR_MS)),
-      ),
-    ).toEqual([[1, 4]]);
-  });
-
-  it.each([
-    ['2024-04-07', 'waning-crescent'],
-    ['2024-04-08', 'new'],
-    ['2024-04-09', 'waxing-crescent'],
-  ])('names the moon of %s %s', (date, expectedPhase) => {
-    expect(getMoonPhase(getDayRange(Date.parse(date), 'UTC'))).toBe(expectedPhase);
   });
 });

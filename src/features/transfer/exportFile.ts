@@ -1,9 +1,4 @@
-import {
-  DIRECTORIES,
-  type FileReader,
-  type FileService,
-  type FileWriter,
-} from '../../services/files';
+import { DIRECTORIES, type FileService } from '../../services/files';
 
 const MIME_TYPES = {
   csv: 'text/csv',
@@ -20,8 +15,6 @@ export interface ExportFile {
   mimeType: string;
 }
 
-export type WriteText = (text: string) => void;
-
 /** Names a file such as "Wakeline Trips 2027-06-12.csv", and deletes the previous export. */
 export function prepareExportFile(
   files: FileService,
@@ -35,39 +28,4 @@ export function prepareExportFile(
     .join('');
   const name = `Wakeline ${safeTitle} ${dateText}`.replace(/\s+/g, ' ');
   return { path: `${DIRECTORIES.exports}/${name}.${extension}`, mimeType: MIME_TYPES[extension] };
-}
-
-/** Leaves no partial file when `writeContent` fails or is cancelled. */
-export async function writeFile(
-  files: FileService,
-  path: string,
-  writeContent: (writer: FileWriter) => Promise<void>,
-): Promise<void> {
-  const writer = files.createWriter(path);
-  try {
-    await writeContent(writer).finally(writer.close);
-  } catch (error) {
-    files.deletePath(path);
-    throw error;
-  }
-}
-
-export function writeTextFile(
-  files: FileService,
-  path: string,
-  writeContent: (writeText: WriteText) => Promise<void>,
-): Promise<void> {
-  const encoder = new TextEncoder();
-  return writeFile(files, path, (writer) =>
-    writeContent((text) => writer.write(encoder.encode(text))),
-  );
-}
-
-export async function readFile<Result>(
-  files: FileService,
-  uri: string,
-  readContent: (reader: FileReader) => Promise<Result>,
-): Promise<Result> {
-  const reader = files.openReader(uri);
-  return readContent(reader).finally(reader.close);
 }

@@ -23,7 +23,8 @@ export function useJob(
   const { mutate } = useMutation({
     async mutationFn() {
       if (controllerRef.current) return;
-      const { signal } = (controllerRef.current = new AbortController());
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
       setPercentage(0);
       try {
         await runJob(

@@ -1,5 +1,5 @@
 import { buf as computeCrc32 } from 'crc-32';
-import { inflateSync, strFromU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { inflateSync, strFromU8, Zip, ZipPassThrough } from 'fflate';
 
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { t } from '../../i18n/translate';
@@ -16,6 +16,20 @@ const END_RECORD = { signature: 0x06054b50, size: 22, maxCommentSize: 65_535 };
 const DIRECTORY_HEADER_SIZE = 46;
 const LOCAL_HEADER_SIZE = 30;
 
+// The byte offsets of little-endian fields, from PKWARE's APPNOTE.TXT, section 4.3.
+const END_FIELDS = { entryCount: 10, directoryOffset: 16 };
+const DIRECTORY_FIELDS = {
+  method: 10,
+  crc: 16,
+  storedSize: 20,
+  size: 24,
+  nameSize: 28,
+  extraSize: 30,
+  commentSize: 32,
+  localOffset: 42,
+};
+const LOCAL_FIELDS = { nameSize: 26, extraSize: 28 };
+
 export interface ZipWriter {
   addEntry: (path: string, bytes: Uint8Array) => void;
   finishArchive: () => void;
@@ -28,7 +42,7 @@ export interface ZipEntry {
   readBytes: () => Uint8Array;
 }
 
-export function createDamageError(message: string, options?: ErrorOptions): ExplainedError {
+export function createCorruptArchiveError(message: string, options?: ErrorOptions): ExplainedError {
   return new ExplainedError(message, t('backup.errors.damaged'), options);
 }
 
@@ -66,9 +80,8 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
   return {
     addEntry(path, bytes) {
       assertEntrySize(path, bytes.length);
-      const entry = path.endsWith('.jpg')
-        ? new ZipPassThrough(path)
-        : new ZipDeflate(path, { level: 1 });
+      // Photos are most of a backup and do not compress, and deflating is slow without a JIT.
+      const entry = new ZipPassThrough(path);
       zip.add(entry);
       entry.push(bytes, true);
       entryCount += 1;
@@ -92,47 +105,50 @@ function locateDirectory(reader: FileReader): { entryCount: number; offset: numb
   for (let index = tailSize - END_RECORD.size; index >= 0; index -= 1) {
     if (tail.getUint32(index, true) !== END_RECORD.signature) continue;
     return {
-      entryCount: tail.getUint16(index + 10, true),
-      offset: tail.getUint32(index + 16, true),
+      entryCount: tail.getUint16(index + END_FIELDS.entryCount, true),
+      offset: tail.getUint32(index + END_FIELDS.directoryOffset, true),
     };
   }
   throw new ExplainedError('The file has no ZIP end record', t('backup.errors.notBackup'));
 }
 
-/** Turns an offset outside the file, or invalid compressed data, into a damage error. */
-function guardAgainstDamage<Result>(readData: () => Result): Result {
+/** Turns an offset outside the file, or invalid compressed data, into a corrupt-archive error. */
+function wrapArchiveErrors<Result>(readData: () => Result): Result {
   try {
     return readData();
   } catch (cause) {
     throw cause instanceof ExplainedError
       ? cause
-      : createDamageError('The ZIP structure is invalid', { cause });
+      : createCorruptArchiveError('The ZIP structure is invalid', { cause });
   }
 }
 
 function toEntry(reader: FileReader, path: string, header: DataView): ZipEntry {
-  const [crc, storedSize = 0, sizeBytes = 0, localOffset = 0] = [16, 20, 24, 42].map((offset) =>
-    header.getUint32(offset, true),
-  );
+  const crc = header.getUint32(DIRECTORY_FIELDS.crc, true);
+  const storedSize = header.getUint32(DIRECTORY_FIELDS.storedSize, true);
+  const sizeBytes = header.getUint32(DIRECTORY_FIELDS.size, true);
+  const localOffset = header.getUint32(DIRECTORY_FIELDS.localOffset, true);
   assertEntrySize(path, Math.max(storedSize, sizeBytes));
 
   function readBytes(): Uint8Array {
     const localHeader = readView(reader, localOffset, LOCAL_HEADER_SIZE);
-    const nameAndExtraSize = localHeader.getUint16(26, true) + localHeader.getUint16(28, true);
+    const nameAndExtraSize =
+      localHeader.getUint16(LOCAL_FIELDS.nameSize, true) +
+      localHeader.getUint16(LOCAL_FIELDS.extraSize, true);
     const storedBytes = reader.readAt(
       localOffset + LOCAL_HEADER_SIZE + nameAndExtraSize,
       storedSize,
     );
-    const isCompressed = header.getUint16(10, true) !== 0;
+    const isCompressed = header.getUint16(DIRECTORY_FIELDS.method, true) !== 0;
     const bytes = isCompressed
       ? inflateSync(storedBytes, { out: new Uint8Array(sizeBytes) })
       : storedBytes;
     if (computeCrc32(bytes) >>> 0 !== crc)
-      throw createDamageError(`${path} does not match its CRC`);
+      throw createCorruptArchiveError(`${path} does not match its CRC`);
     return bytes;
   }
 
-  return { path, sizeBytes, readBytes: () => guardAgainstDamage(readBytes) };
+  return { path, sizeBytes, readBytes: () => wrapArchiveErrors(readBytes) };
 }
 
 /**
@@ -140,14 +156,14 @@ function toEntry(reader: FileReader, path: string, header: DataView): ZipEntry {
  * in memory or guess where an entry ends, and neither verifies checksums.
  */
 export function listZipEntries(reader: FileReader): ZipEntry[] {
-  return guardAgainstDamage(() => {
+  return wrapArchiveErrors(() => {
     const directory = locateDirectory(reader);
     let { offset } = directory;
     return Array.from({ length: directory.entryCount }, () => {
       const header = readView(reader, offset, DIRECTORY_HEADER_SIZE);
-      const [nameSize = 0, extraSize = 0, commentSize = 0] = [28, 30, 32].map((field) =>
-        header.getUint16(field, true),
-      );
+      const nameSize = header.getUint16(DIRECTORY_FIELDS.nameSize, true);
+      const extraSize = header.getUint16(DIRECTORY_FIELDS.extraSize, true);
+      const commentSize = header.getUint16(DIRECTORY_FIELDS.commentSize, true);
       const path = strFromU8(reader.readAt(offset + DIRECTORY_HEADER_SIZE, nameSize));
       offset += DIRECTORY_HEADER_SIZE + nameSize + extraSize + commentSize;
       return toEntry(reader, path, header);

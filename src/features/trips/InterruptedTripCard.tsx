@@ -10,7 +10,7 @@ import { Column, Row } from '../../ui/Layout';
 import { Caption, Text } from '../../ui/Text';
 import { useSetting } from '../settings/settingsStore';
 import { useActiveTrip, useTripRecorder } from './recording/tripRecorder';
-import { useEndTrip } from './useTrips';
+import { useEndAtInterruption } from './useEndAtInterruption';
 
 /** Offers to end a trip at its last point before a gap of over 6 hours. */
 export function InterruptedTripCard({
@@ -20,8 +20,9 @@ export function InterruptedTripCard({
 }): ReactElement | null {
   const interruption = useActiveTrip((trip) => trip.interruption);
   const distanceUnit = useSetting('distanceUnit');
-  const { continueTrip } = useTripRecorder();
-  const endTrip = useEndTrip(onEnded);
+  const isPaused = useActiveTrip((trip) => trip.status === 'paused');
+  const { continueTrip, resumeTrip } = useTripRecorder();
+  const endAtInterruption = useEndAtInterruption(onEnded);
   if (!interruption) return null;
 
   return (
@@ -44,13 +45,13 @@ export function InterruptedTripCard({
           fill
           variant="tonal"
           label={t('trips.interrupted.end')}
-          onPress={() => endTrip('interruption')}
+          onPress={endAtInterruption}
         />
         <Button
           fill
           variant="outlined"
           label={t('trips.keepGoing')}
-          onPress={() => void continueTrip()}
+          onPress={() => void (isPaused ? resumeTrip() : continueTrip())}
         />
       </Row>
     </Card>

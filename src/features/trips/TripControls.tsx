@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useActiveTrip, useTripRecorder } from './recording/tripRecorder';
+import { useEndAtInterruption } from './useEndAtInterruption';
 import { useEndTrip } from './useTrips';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
@@ -12,6 +13,7 @@ export function TripControls({ onEnded }: { onEnded: (tripId: string) => void })
   const isPaused = useActiveTrip((trip) => trip.status === 'paused');
   const isInterrupted = useActiveTrip((trip) => trip.interruption !== null);
   const endTrip = useEndTrip(onEnded);
+  const endAtInterruption = useEndAtInterruption(onEnded);
   const confirm = useConfirm();
 
   function confirmEnd(): void {
@@ -20,7 +22,7 @@ export function TripControls({ onEnded }: { onEnded: (tripId: string) => void })
       message: t('trips.endMessage'),
       action: { label: t('trips.end'), onPress: () => endTrip('now') },
       alternativeAction: isInterrupted
-        ? { label: t('trips.interrupted.endEarlier'), onPress: () => endTrip('interruption') }
+        ? { label: t('trips.interrupted.endEarlier'), onPress: endAtInterruption }
         : undefined,
       cancelLabel: t('trips.keepGoing'),
     });
@@ -33,7 +35,7 @@ export function TripControls({ onEnded }: { onEnded: (tripId: string) => void })
         isLarge
         variant="outlined"
         icon={isPaused ? 'play' : 'pause'}
-        label={t(isPaused ? 'trips.resume' : 'trips.pause')}
+        label={t(isPaused ? 'common.resume' : 'trips.pause')}
         onPress={() => void (isPaused ? resumeTrip() : pauseTrip())}
       />
       <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createQuantity, formatDistance } from '../../i18n/formatQuantity';
 import { formatTimer } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
-import { useClock } from '../../lib/clock';
+import { useClock } from '../../services/useClock';
 import { Instrument } from '../../ui/Instrument';
 import { StatusChip } from '../../ui/StatusChip';
 import type { LiveInstrumentProps } from '../location/MotionInstruments';

@@ -4,7 +4,6 @@ export const anchor = {
   isOn: 'Anchor watch is on',
   intro:
     'Sounds an alarm if the boat leaves the circle. Allow for your rode, the boat’s length and GPS error.',
-  waitingTitle: 'Waiting for a good GPS fix',
   waitingMessage: 'Give the phone a clear view of the sky.',
   status: { holding: 'Holding', outside: 'Outside', noFix: 'No GPS' },
   set: 'Set anchor',
@@ -46,6 +45,8 @@ export const anchor = {
   limits: {
     foregroundOnlyTitle: 'Anchor watch works only while the app is open',
     foregroundOnlyMessage: 'The screen stays on. Set location to Always to fix this.',
+    taskFailedMessage: 'The screen stays on, because background GPS didn’t start.',
+    channelMutedTitle: '“Anchor alarm” notifications are silent',
     notificationsMessage: 'You won’t be warned if the watch stops.',
     optimizationTitle: 'Battery optimization is on',
     optimizationMessage: 'Android may pause the watch. Exempt Wakeline.',

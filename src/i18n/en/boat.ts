@@ -2,7 +2,6 @@ export const boat = {
   profile: 'Boat profile',
   add: 'Add your boat',
   addMessage: 'Name, size and engine hours',
-  demoBoat: 'Demo',
   edit: 'Edit boat',
   type: 'Type',
   typePlaceholder: 'Center console, sloop, kayak…',
@@ -80,6 +79,8 @@ export const offlineMaps = {
   download: 'Download',
   cancel: 'Cancel download',
   update: 'Update',
+  updateTitle: 'Download this area again?',
+  updateMessage: 'The saved copy is removed first, so do this where the signal is good.',
   delete: 'Delete area',
   deleteMessage: 'You’ll need signal to see the map there.',
   noProviderMessage:
@@ -119,7 +120,6 @@ export const readiness = {
   lowSpace: '%{size} free, %{required} needed',
   unknownSpace: 'Couldn’t measure the free space',
   openItems: { zero: 'Complete', one: '1 item left', other: '%{count} items left' },
-  open: 'Open',
   help: 'Help',
   gpsHelp:
     'Give the phone a clear view of the sky for a minute. If that doesn’t help, check its location settings.',

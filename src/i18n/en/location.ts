@@ -5,6 +5,7 @@ export const location = {
   taskFailed: 'Couldn’t switch background GPS',
   watcherFailed: 'Couldn’t start the GPS',
   noPosition: 'No GPS position yet',
+  waitingForFix: 'Waiting for a good GPS fix',
   serviceTitle: 'Wakeline is using the GPS',
   serviceBody: 'Recording your trip or watching your anchor.',
   chip: 'GPS %{status}',

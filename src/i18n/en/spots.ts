@@ -7,7 +7,6 @@ export const spots = {
     marina: 'Marina',
     other: 'Other',
   },
-  category: 'Category',
   count: { one: '1 spot', other: '%{count} spots' },
   defaultName: '%{category} %{date}, %{time}',
   waypoint: 'Waypoint',

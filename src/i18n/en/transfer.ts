@@ -34,7 +34,7 @@ export const exportMessages = {
       other: '%{count} entries match',
     },
   },
-  pdfTooLarge: 'A PDF holds up to %{max} records, catches included. Choose a shorter date range.',
+  pdfTooLarge: 'This PDF can hold up to %{max} entries. Choose a shorter date range.',
   pdfOverline: 'Wakeline logbook',
   through: 'Through %{date}',
   dateRange: '%{fromDate} to %{endDate}',
@@ -59,6 +59,7 @@ export const gpxImport = {
   findings: {
     duplicateSpots: { one: '1 duplicate spot skipped', other: '%{count} duplicate spots skipped' },
     duplicateTrips: { one: '1 duplicate trip skipped', other: '%{count} duplicate trips skipped' },
+    loggedCatches: { one: '1 catch skipped', other: '%{count} catches skipped' },
     plannedRoutes: { one: '1 planned route skipped', other: '%{count} planned routes skipped' },
     untimedTracks: {
       one: '1 track without times skipped',
@@ -74,6 +75,7 @@ export const gpxImport = {
   reasons: {
     duplicateSpots: 'The same name and position are already in your log or earlier in the file.',
     duplicateTrips: 'A trip with the same start is already in your log or earlier in the file.',
+    loggedCatches: 'A catch with the same time is already in your log.',
     plannedRoutes: 'Wakeline logs where you’ve been, not where you plan to go.',
     untimedTracks: 'A trip needs at least two points with different times.',
     invalidCoordinates: 'The latitude or longitude is missing or impossible.',
@@ -101,6 +103,10 @@ export const backup = {
   tripExcluded: 'The trip you’re on isn’t included until you end it.',
   create: 'Back up now',
   failed: 'Couldn’t make the backup',
+  confirmTitle: 'Did you save the backup?',
+  confirmMessage: 'It protects your log only once it’s somewhere other than this phone.',
+  confirmSaved: 'Yes, it’s saved',
+  confirmNotSaved: 'Not yet',
   dueTitle: 'Time for a backup',
   dueMessage: 'Some of your log has gone 30 days without one.',
   dueAction: 'Back up',

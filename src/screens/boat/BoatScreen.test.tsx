@@ -107,7 +107,7 @@ describe('a task that is overdue by engine hours', () => {
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
 
-  it('gives way to the next one after "Log as done"', async () => {
+  it('is replaced by the next one after "Log as done"', async () => {
     await openBoat();
     await pressButton(/^Oil/);
 

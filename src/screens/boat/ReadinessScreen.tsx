@@ -58,7 +58,7 @@ function ReadinessSummary({ checks }: { checks: ReadinessCheck[] }): ReactElemen
 }
 
 /** Returns, for each check, the action that makes it pass. */
-function useRemedies(): Record<ReadinessCheck['name'], Action & { isBusy?: boolean }> {
+function useCheckActions(): Record<ReadinessCheck['name'], Action & { isBusy?: boolean }> {
   const navigation = useStackNavigation();
   const runtime = useRuntime();
   const confirm = useConfirm();
@@ -69,7 +69,7 @@ function useRemedies(): Record<ReadinessCheck['name'], Action & { isBusy?: boole
     label: t('readiness.help'),
     onPress: () =>
       confirm({
-        title: t('anchor.waitingTitle'),
+        title: t('location.waitingForFix'),
         message: t('readiness.gpsHelp'),
         action: getAccessAction('servicesOff'),
         cancelLabel: t('common.close'),
@@ -85,12 +85,12 @@ function useRemedies(): Record<ReadinessCheck['name'], Action & { isBusy?: boole
     },
     map: { label: t('offlineMaps.download'), onPress: () => navigation.navigate('OfflineMaps') },
     storage: useCreateSettingsAction()(useServices().system.openStorageSettings),
-    checklist: { label: t('readiness.open'), onPress: () => navigation.navigate('Checklist') },
+    checklist: { label: t('common.open'), onPress: () => navigation.navigate('Checklist') },
   };
 }
 
-function CheckList({ checks }: { checks: ReadinessCheck[] }): ReactElement | null {
-  const remedies = useRemedies();
+function ReadinessRows({ checks }: { checks: ReadinessCheck[] }): ReactElement | null {
+  const checkActions = useCheckActions();
   if (checks.length === 0) return null;
   return (
     <ListCard>
@@ -106,7 +106,7 @@ function CheckList({ checks }: { checks: ReadinessCheck[] }): ReactElement | nul
               size={28}
             />
           }
-          control={!isPassing && <Button variant="tonal" {...remedies[name]} />}
+          control={!isPassing && <Button variant="tonal" {...checkActions[name]} />}
         />
       ))}
     </ListCard>
@@ -121,8 +121,8 @@ export function ReadinessScreen(): ReactElement {
       {checks ? (
         <ScreenScroll>
           <ReadinessSummary checks={checks} />
-          <CheckList checks={checks.filter(({ isPassing }) => !isPassing)} />
-          <CheckList checks={checks.filter(({ isPassing }) => isPassing)} />
+          <ReadinessRows checks={checks.filter(({ isPassing }) => !isPassing)} />
+          <ReadinessRows checks={checks.filter(({ isPassing }) => isPassing)} />
         </ScreenScroll>
       ) : (
         <LoadingState />

@@ -17,7 +17,7 @@ import { eraseAllData } from '../../workflows/eraseAllData';
 import { useRuntime } from '../../workflows/runtime';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
-import { useLastBackupText } from '../transfer/BackupScreen';
+import { useLastBackupText } from '../../workflows/backup/backupReminder';
 
 function EraseButton(): ReactElement {
   const runtime = useRuntime();

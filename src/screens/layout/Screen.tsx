@@ -59,7 +59,7 @@ export function TabScreen({
   );
 }
 
-interface StackScreenProps extends ScreenProps {
+interface StackFrameProps extends ScreenProps {
   /** Shows a close button in place of the back button. */
   isForm?: boolean;
   /** Pinned to the bottom, above the keyboard. */
@@ -73,7 +73,7 @@ export function StackScreen({
   isForm,
   footer,
   children,
-}: StackScreenProps): ReactElement {
+}: StackFrameProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { surface, outline } = useColors();

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFix, createRun, HARBOR, NOW_MS } from '../../../test/factories/fixes';
 import { addCatch } from '../../../test/factories/records';
 import { launchWithFavourite, readTides } from '../../../test/factories/tides';
-import { listFiles, restartRuntime, selectRows } from '../../../test/launchRuntime';
+import { listFiles, recordTrip, restartRuntime, selectRows } from '../../../test/launchRuntime';
 import {
   emitFixes,
   pickDate,
@@ -16,6 +16,7 @@ import {
 import { catches } from '../../db/schema/catches';
 import { getThumbnailPath } from '../../features/catches/photoFiles';
 import { getTide } from '../../features/tides/tide';
+import { DAY_MS } from '../../lib/time';
 
 let runtime;
 
@@ -51,6 +52,22 @@ it('takes the tide of yesterday 06:30 when the time is changed to it', async () 
   expect((await saveAsTautog()).tideHeightM).toBe(
     getTide(await readTides(runtime), yesterdayMs).heightM,
   );
+});
+
+it('takes the time and position of the end of an earlier trip that is picked', async () => {
+  jest.setSystemTime(NOW_MS - DAY_MS);
+  await runInApp(() => recordTrip(runtime, { distanceM: 600 }));
+  const endedAtMs = Date.now();
+  jest.setSystemTime(NOW_MS);
+  await runInApp(() => runtime.queryClient.invalidateQueries());
+
+  await pressButton(/, Trip$/);
+  await pressControl('radio', /^Morning trip/);
+
+  expect(await saveAsTautog()).toMatchObject({
+    caughtAtMs: endedAtMs,
+    lat: createFix({ northM: 600 }).lat,
+  });
 });
 
 it('saves a typed position', async () => {

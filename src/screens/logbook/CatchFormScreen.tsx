@@ -16,10 +16,11 @@ import { Banner } from '../../ui/Banner';
 import { ListCard } from '../../ui/Card';
 import { FormNumberField } from '../../ui/FormNumberField';
 import { FormTextField } from '../../ui/FormTextField';
-import { Column, Row } from '../../ui/Layout';
+import { Row, Underlay } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { Toggle } from '../../ui/Toggle';
-import { useCatchForm, useContextEditor } from '../../workflows/catches/useCatchForm';
+import { useCatchForm } from '../../workflows/catches/useCatchForm';
+import { useContextEditor } from '../../workflows/catches/useContextEditor';
 import { FormScreen } from '../layout/FormScreen';
 import type { StackScreenProps } from '../routes';
 
@@ -33,7 +34,7 @@ export function CatchFormScreen({
   const services = useServices();
   const units = UNIT_FAMILIES[useSetting('lengthUnit')];
   const catchForm = useCatchForm(draft, isRestored);
-  const contextEditor = useContextEditor(catchForm);
+  const contextEditor = useContextEditor(catchForm, draft);
   const { form, setPhoto } = catchForm;
   const { control } = form;
   const photoPath = useWatch({ control, name: 'photoPath' });
@@ -46,7 +47,7 @@ export function CatchFormScreen({
     onSuccess: (path) => setPhoto(path),
   });
   const { mutate: pickPhoto } = useMutation({
-    mutationFn: (source: 'pickPhoto' | 'takePendingPick') => services.photos[source](),
+    mutationFn: (getPhotoUri: () => Promise<string | null>) => getPhotoUri(),
     meta: PHOTO_META,
     onSuccess(uri) {
       if (uri !== null) addPhoto(uri);
@@ -58,12 +59,12 @@ export function CatchFormScreen({
     onSuccess: () => setIsCameraOpen(true),
   });
   useEffect(() => {
-    if (isRestored) pickPhoto('takePendingPick');
-  }, [isRestored, pickPhoto]);
+    if (isRestored) pickPhoto(services.photos.takePendingPick);
+  }, [isRestored, pickPhoto, services]);
 
   return (
     <>
-      <Column fill aria-hidden={isCameraOpen}>
+      <Underlay isCovered={isCameraOpen}>
         <FormScreen
           title={t(draft.isNew ? 'catches.add' : 'catches.edit')}
           saveLabel={t('catches.save')}
@@ -82,7 +83,7 @@ export function CatchFormScreen({
             photoPath={photoPath}
             isBusy={isAddingPhoto}
             onOpenCamera={openCamera}
-            onOpenLibrary={() => pickPhoto('pickPhoto')}
+            onOpenLibrary={() => pickPhoto(services.photos.pickPhoto)}
             onRemove={() => setPhoto(null)}
           />
           <SpeciesField
@@ -126,7 +127,7 @@ export function CatchFormScreen({
             multiline
           />
         </FormScreen>
-      </Column>
+      </Underlay>
       {isCameraOpen && (
         <CameraOverlay
           onPhoto={(uri) => {

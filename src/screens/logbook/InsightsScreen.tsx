@@ -10,7 +10,7 @@ import { useTripTotals } from '../../features/trips/useTrips';
 import { formatCount, formatDistance } from '../../i18n/formatQuantity';
 import { formatDate } from '../../i18n/formatTime';
 import { joinDetails, t } from '../../i18n/translate';
-import { useClock } from '../../lib/clock';
+import { useClock } from '../../services/useClock';
 import { getYearRange } from '../../lib/time';
 import { ListCard } from '../../ui/Card';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';

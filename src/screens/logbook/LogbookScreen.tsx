@@ -13,7 +13,8 @@ import { useChooseFile } from '../transfer/useChooseFile';
 import { useAddCatchAction } from '../useAddCatchAction';
 import { CatchList } from './CatchList';
 import { MaintenanceList } from './MaintenanceList';
-import { SpotList, useAddSpot } from './SpotList';
+import { SpotList } from './SpotList';
+import { useAddSpot } from './useAddSpot';
 import { TripList } from './TripList';
 
 export function LogbookScreen({ navigation, route }: TabScreenProps<'Logbook'>): ReactElement {

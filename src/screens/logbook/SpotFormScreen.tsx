@@ -37,7 +37,7 @@ export function SpotFormScreen({ navigation, route }: StackScreenProps<'SpotForm
       }
     >
       <FormTextField control={control} name="name" label={t('common.name')} selectTextOnFocus />
-      <Field label={t('spots.category')}>
+      <Field label={t('common.category')}>
         <Controller
           control={control}
           name="category"

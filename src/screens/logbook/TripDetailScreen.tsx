@@ -6,7 +6,7 @@ import { CatchRow } from '../../features/catches/views/CatchRow';
 import { createSpotMarker } from '../../features/spots/spotMarkers';
 import type { Spot } from '../../features/spots/spotRepository';
 import { SpotRow } from '../../features/spots/SpotRow';
-import { toSpotDraft } from '../../features/spots/useMarkSpot';
+import { toSpotDraft } from '../../features/spots/spotDraft';
 import { useTripSpots } from '../../features/spots/useSpots';
 import { JobProgress } from '../../features/transfer/JobButton';
 import { useJob } from '../../features/transfer/useJob';

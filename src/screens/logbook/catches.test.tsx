@@ -121,6 +121,7 @@ describe('Trip detail', () => {
     await pressButton('Delete trip');
     await pressButton('Delete trip and its catch');
 
-    expect([await selectRows(runtime, catches), listFiles(runtime)]).toEqual([[], []]);
+    expect(await selectRows(runtime, catches)).toEqual([]);
+    expect(listFiles(runtime)).toEqual([]);
   });
 });

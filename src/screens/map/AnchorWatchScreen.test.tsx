@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchWithWatch } from '../../../test/factories/anchor';
 import { createFix, createFixesAt } from '../../../test/factories/fixes';
-import { createTestServices } from '../../../test/launchRuntime';
+import { createTestServices, launchRuntime } from '../../../test/launchRuntime';
 import {
   emitFixes,
   getMapProps,
@@ -99,4 +99,71 @@ it('links to the exemption from battery optimisation', async () => {
   await pressButton('Open settings');
 
   expect(services.battery.isOptimized).toBe(false);
+});
+
+it.each([
+  ['isDoNotDisturbOn', 'Do Not Disturb is on'],
+  ['isAlarmChannelMuted', '“Anchor alarm” notifications are silent'],
+])('with %s, warns that "%s"', async (condition, expectedText) => {
+  services.notifications[condition] = true;
+
+  await openWatch();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says so when background GPS fails to start', async () => {
+  services.location.startTask = () => Promise.reject(new Error('Service refused'));
+
+  await openWatch();
+
+  expect(screen.getByText(/background GPS didn’t start/)).toBeOnTheScreen();
+});
+
+it('ends a test of the alarm when the screen locks', async () => {
+  await openWatch();
+  await pressButton('Test alarm');
+
+  await runInApp(() => services.appState.setForeground(false));
+
+  expect(services.alarm.isSounding).toBe(false);
+});
+
+it('applies a radius that a screen reader sets without sliding', async () => {
+  const runtime = await openWatch();
+
+  await runInApp(() => fireEvent(screen.getByLabelText('Alarm radius'), 'valueChange', 55));
+
+  expect(runtime.anchorMonitor.getState().watch.radiusM).toBe(55);
+});
+
+it.each([
+  ['notifications', 'requestPermission'],
+  ['location', 'requestBackgroundPermission'],
+])('Set anchor calls %s.%s', async (service, method) => {
+  const runtime = await renderApp();
+  const requestPermission = jest.spyOn(runtime.services[service], method);
+  await emitFixes(runtime, [createFix()]);
+  await openTab('Map');
+  await pressButton('Anchor watch');
+
+  await pressButton('Set anchor');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('returns to a panned map where it was left', async () => {
+  const viewport = { center: [-71.4, 41.4], zoom: 12 };
+  const MapView = jest.fn(() => null);
+  services.map.MapView = MapView;
+  await renderApp(await launchRuntime(services));
+  await openTab('Map');
+  const [{ onGesture, onViewportChange }] = MapView.mock.lastCall;
+  await runInApp(onGesture);
+  await runInApp(() => onViewportChange({ ...viewport, bounds: [-72, 41, -71, 42] }));
+
+  await pressButton('Anchor watch');
+  await pressButton('Close');
+
+  expect(MapView.mock.lastCall[0].initialCamera).toEqual(viewport);
 });

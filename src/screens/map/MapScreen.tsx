@@ -11,7 +11,8 @@ import { useGetCurrentPosition, useLocationUpdates } from '../../features/locati
 import { MapButton } from '../../features/map/MapButton';
 import { CategorySheet } from '../../features/spots/CategorySheet';
 import { SpotSheet } from '../../features/spots/SpotSheet';
-import { toSpotDraft, useMarkSpot } from '../../features/spots/useMarkSpot';
+import { useMarkSpot } from '../../features/spots/useMarkSpot';
+import { toSpotDraft } from '../../features/spots/spotDraft';
 import { TideHeightChip } from '../../features/tides/views/TideChips';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { TripStatusChip } from '../../features/trips/TripInstruments';
@@ -28,7 +29,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   useLocationUpdates();
   const insets = useSafeAreaInsets();
   const getCurrentPosition = useGetCurrentPosition('boat');
-  const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
+  const markSpot = useMarkSpot((draft) => navigation.push('SpotForm', { draft }));
   // The position is taken when the picker opens, because the boat moves on while the user chooses.
   const [newWaypoint, setNewWaypoint] = useState<{ position: Position | null } | null>(null);
   const isSampleTrip = useActiveTrip((trip) => trip.isDemo);

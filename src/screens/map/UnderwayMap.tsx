@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAnchorCircleOverlay } from '../../features/anchor/views/AnchorMap';
+import { useAnchorCircleOverlay } from '../../features/anchor/views/anchorOverlays';
 import { useTripCatches } from '../../features/catches/useCatches';
 import { createCatchMarkers } from '../../features/catches/views/catchMarkers';
 import { useFreshFix, useLatestFix } from '../../features/location/useLocation';

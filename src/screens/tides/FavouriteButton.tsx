@@ -5,7 +5,7 @@ import { useFavouriteIds, useStationReminders } from '../../features/tides/useTi
 import { t } from '../../i18n/translate';
 import { useConfirm } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';
-import { useSetFavourite } from '../../workflows/refreshTides';
+import { useSetFavourite } from '../../workflows/useSetFavourite';
 
 export function FavouriteButton({ station }: { station: Station }): ReactElement {
   const isFavourite = useFavouriteIds()?.includes(station.id) ?? false;

@@ -17,7 +17,7 @@ import { StationHero } from '../../features/tides/views/StationHero';
 import { TideOutlook } from '../../features/tides/views/TideOutlook';
 import { formatZoneName } from '../../i18n/formatTime';
 import { joinDetails, t } from '../../i18n/translate';
-import { useCurrentMinuteMs } from '../../lib/clock';
+import { useCurrentMinuteMs } from '../../services/useClock';
 import { getDayRange } from '../../lib/timeZone';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FAVOURITES_KEY } from '../../db/queryKeys';
 import { useSaveForm } from '../../features/forms/useSaveForm';
@@ -20,21 +19,9 @@ import { useRuntime } from '../../workflows/runtime';
 import { SAVE_REMINDER_META, saveTideReminder } from '../../workflows/saveTideReminder';
 import { FormScreen } from '../layout/FormScreen';
 import type { StackScreenProps } from '../routes';
+import { reminderSchema } from '../../features/tides/reminders/reminderSchema';
 
-const MAX_LEAD_MIN = 180;
 const LEAD_PRESETS_MIN = [0, 15, 30, 60, 120, 180];
-const LEAD_ERROR = t('reminders.leadError', { max: MAX_LEAD_MIN });
-
-const reminderSchema = z.object({
-  eventType: z.enum(REMINDER_EVENT_TYPES),
-  leadMin: z
-    .string()
-    .trim()
-    .regex(/^\d+$/, LEAD_ERROR)
-    .transform(Number)
-    .pipe(z.number(LEAD_ERROR).max(MAX_LEAD_MIN, LEAD_ERROR)),
-});
-
 export function TideReminderFormScreen({
   route,
 }: StackScreenProps<'TideReminderForm'>): ReactElement {

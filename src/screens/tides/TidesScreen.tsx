@@ -19,7 +19,7 @@ import { Column } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { downloadStationList } from '../../workflows/refreshTides';
+import { downloadStationList } from '../../workflows/downloadStationList';
 import { useRuntime } from '../../workflows/runtime';
 import { TabScreen } from '../layout/Screen';
 import type { TabScreenProps } from '../routes';

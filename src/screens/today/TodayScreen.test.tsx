@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFix, HARBOR } from '../../../test/factories/fixes';
+import { createFix, createRun, HARBOR } from '../../../test/factories/fixes';
 import { createTestServices, launchRuntime, selectRows } from '../../../test/launchRuntime';
-import { advanceClock, emitFixes, pressButton, renderApp } from '../../../test/renderApp';
+import {
+  advanceClock,
+  emitFixes,
+  pressButton,
+  renderApp,
+  runInApp,
+  typeText,
+} from '../../../test/renderApp';
+import { catches } from '../../db/schema/catches';
 import { waypoints } from '../../db/schema/waypoints';
 import { HOUR_MS } from '../../lib/time';
 
@@ -69,16 +77,38 @@ describe('trips', () => {
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
+});
 
-  it('offers to end an interrupted trip at its last point', async () => {
-    const runtime = await launchRuntime();
+describe('an interrupted trip', () => {
+  let runtime;
+
+  beforeEach(async () => {
+    runtime = await launchRuntime();
     await runtime.tripRecorder.startTrip();
     await renderApp(runtime);
     await emitFixes(runtime, [createFix({ timestampMs: Date.now() + 7 * HOUR_MS })]);
+  });
 
+  it('can be ended at its last point', async () => {
     await pressButton('End trip there');
 
     expect(screen.getByLabelText('Duration 0 s')).toBeOnTheScreen();
+  });
+
+  it('asks before deleting a route recorded after the gap', async () => {
+    await emitFixes(runtime, createRun({ distanceM: 926 }));
+
+    await pressButton('End trip there');
+
+    expect(screen.getByText(/^The 0.50 nm recorded since then/)).toBeOnTheScreen();
+  });
+
+  it('resumes from a pause on "Keep going"', async () => {
+    await runInApp(runtime.tripRecorder.pauseTrip);
+
+    await pressButton('Keep going');
+
+    expect(runtime.tripRecorder.getState().trip.status).toBe('active');
   });
 });
 
@@ -104,6 +134,17 @@ describe('Mark spot', () => {
     await pressButton('Undo');
 
     expect(await selectRows(runtime, waypoints)).toEqual([]);
+  });
+
+  it('can be undone under a catch form that links to it', async () => {
+    await pressButton('Mark spot');
+    await pressButton('Add catch');
+    await typeText('Species', 'Scup');
+
+    await pressButton('Undo');
+    await pressButton('Save catch');
+
+    expect(await selectRows(runtime, catches)).toMatchObject([{ waypointId: null }]);
   });
 
   it('does not use a fix that is over 30 s old', async () => {

@@ -14,12 +14,12 @@ import { TideCacheChip } from '../../features/tides/views/TideChips';
 import { TidePromptCard } from '../../features/tides/views/TidePromptCard';
 import { InterruptedTripCard } from '../../features/trips/InterruptedTripCard';
 import { LiveTripCard } from '../../features/trips/LiveTripCard';
-import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
+import { useHasTrip } from '../../features/trips/recording/tripRecorder';
 import { SampleTripButton } from '../../features/trips/SampleTripButton';
 import { useStartTrip } from '../../features/trips/useTrips';
 import { formatDate } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
-import { useClock } from '../../lib/clock';
+import { useClock } from '../../services/useClock';
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { ActionTile } from '../../ui/ActionTile';
@@ -70,9 +70,9 @@ function TideSection({ navigation }: SectionProps): ReactElement | null {
 }
 
 function QuickActions({ navigation }: SectionProps): ReactElement {
-  const hasTrip = useActiveTrip((trip) => trip.id) !== null;
+  const hasTrip = useHasTrip();
   const startTrip = useStartTrip(openMap);
-  const markSpot = useMarkSpot((draft) => navigation.navigate('SpotForm', { draft }));
+  const markSpot = useMarkSpot((draft) => navigation.push('SpotForm', { draft }));
 
   function openMap(): void {
     navigation.navigate('Map');
@@ -104,7 +104,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   useLocationUpdates();
   const { outline } = useColors();
   const date = useClock((nowMs) => formatDate(nowMs, 'long'));
-  const hasTrip = useActiveTrip((trip) => trip.id) !== null;
+  const hasTrip = useHasTrip();
   const overdueTasks = useDueTasks().filter(({ status }) => status === 'overdue');
   // The actions stay under the thumb, except where they would take up most of the screen.
   const areActionsPinned = !useIsCompactLayout();

@@ -1,34 +1,39 @@
 import type { ReactElement } from 'react';
 
 import { useChooseFile } from './useChooseFile';
-import { useSetting } from '../../features/settings/settingsStore';
+
 import { JobButton } from '../../features/transfer/JobButton';
 import { useJob } from '../../features/transfer/useJob';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
-import { formatDate } from '../../i18n/formatTime';
+
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 import { ListCard } from '../../ui/Card';
+import { useConfirm } from '../../ui/ConfirmDialog';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { recordBackup, useLastBackupText } from '../../workflows/backup/backupReminder';
 import { createBackup } from '../../workflows/backup/createBackup';
 import { useRuntime } from '../../workflows/runtime';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
-
-export function useLastBackupText(): string {
-  const lastBackupAtMs = useSetting('lastBackupAtMs');
-  return lastBackupAtMs === null
-    ? t('backup.never')
-    : t('backup.last', { date: formatDate(lastBackupAtMs, 'date') });
-}
 
 export function BackupScreen(): ReactElement {
   const runtime = useRuntime();
   const hasRealTrip = useActiveTrip((trip) => !trip.isDemo);
   const chooseBackup = useChooseFile('Restore');
-  const job = useJob(t('backup.failed'), (reportProgress) => createBackup(runtime, reportProgress));
+  const confirm = useConfirm();
+  const job = useJob(t('backup.failed'), async (reportProgress) => {
+    await createBackup(runtime, reportProgress);
+    // The share sheet does not report whether it was cancelled.
+    confirm({
+      title: t('backup.confirmTitle'),
+      message: t('backup.confirmMessage'),
+      action: { label: t('backup.confirmSaved'), onPress: () => void recordBackup(runtime) },
+      cancelLabel: t('backup.confirmNotSaved'),
+    });
+  });
   return (
     <StackScreen
       title={t('backup.title')}

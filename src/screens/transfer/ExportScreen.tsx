@@ -8,7 +8,7 @@ import { t } from '../../i18n/translate';
 import { CalendarDateField } from '../../ui/DateField';
 import { FieldError, SegmentedField } from '../../ui/Field';
 import { Caption } from '../../ui/Text';
-import { MAX_PDF_RECORD_COUNT } from '../../workflows/export/buildPdfHtml';
+import { MAX_PDF_RECORD_COUNTS } from '../../workflows/export/buildPdfHtml';
 import {
   countRecords,
   DATA_SET_NAMES,
@@ -59,7 +59,7 @@ export function ExportScreen({ route }: StackScreenProps<'Export'>): ReactElemen
   };
   const recordCount = useRecordCount(selection) ?? 0;
   const isRangeReversed = fromDate !== null && toDate !== null && toDate < fromDate;
-  const isTooLarge = format === 'pdf' && recordCount > MAX_PDF_RECORD_COUNT;
+  const isTooLarge = format === 'pdf' && recordCount > MAX_PDF_RECORD_COUNTS[dataSet];
   const job = useJob(t('exports.failed'), (reportProgress) =>
     exportRecords(runtime, selection, format, reportProgress),
   );
@@ -70,7 +70,9 @@ export function ExportScreen({ route }: StackScreenProps<'Export'>): ReactElemen
       footer={
         <>
           {isTooLarge ? (
-            <FieldError message={t('exports.pdfTooLarge', { max: MAX_PDF_RECORD_COUNT })} />
+            <FieldError
+              message={t('exports.pdfTooLarge', { max: MAX_PDF_RECORD_COUNTS[dataSet] })}
+            />
           ) : (
             <Caption variant="captionStrong" align="center">
               {t(`exports.matches.${dataSet}`, { count: recordCount })}

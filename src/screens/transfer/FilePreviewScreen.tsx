@@ -5,7 +5,7 @@ import { describeError } from '../../features/errors/describeError';
 import type { ReportProgress } from '../../features/transfer/job';
 import { JobButton, JobProgress } from '../../features/transfer/JobButton';
 import { useJob } from '../../features/transfer/useJob';
-import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
+import { useHasTrip } from '../../features/trips/recording/tripRecorder';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
@@ -45,7 +45,7 @@ export function FilePreviewScreen<Report extends object>({
   const runtime = useRuntime();
   const showToast = useToast();
   const chooseFile = useChooseFile(screenName);
-  const hasTrip = useActiveTrip(() => true) ?? false;
+  const hasTrip = useHasTrip();
   const hasWatch = useAnchorWatch(() => true) ?? false;
   const [report, setReport] = useState<Report | null>(null);
   const [refusalReason, setRefusalReason] = useState<string | null>(null);
@@ -97,7 +97,7 @@ export function FilePreviewScreen<Report extends object>({
             icon="record-circle-outline"
             title={t('transfer.busyMessage')}
             action={{
-              label: t('readiness.open'),
+              label: t('common.open'),
               onPress: () =>
                 hasTrip
                   ? navigation.popTo('Tabs', { screen: 'Map' })

@@ -15,6 +15,7 @@ import { FilePreviewScreen } from './FilePreviewScreen';
 const FINDING_ICONS: Record<FindingKind, IconName> = {
   duplicateSpots: 'content-duplicate',
   duplicateTrips: 'content-duplicate',
+  loggedCatches: 'fish',
   plannedRoutes: 'map-marker-path',
   untimedTracks: 'clock-remove-outline',
   invalidCoordinates: 'map-marker-off-outline',

@@ -25,9 +25,14 @@ async function chooseGpx(text) {
   await pressButton('Import GPX');
 }
 
-it('previews a GPX file and then shows its spots in the Logbook', async () => {
+it('previews a GPX file', async () => {
   await chooseGpx(createGpx(createWaypointXml('Coconut Grove')));
+
   expect(screen.getByLabelText('Spots 1')).toBeOnTheScreen();
+});
+
+it('shows imported spots in the Logbook', async () => {
+  await chooseGpx(createGpx(createWaypointXml('Coconut Grove')));
 
   await pressButton('Import');
 
@@ -69,6 +74,12 @@ describe('Export', () => {
     expect(screen.getByText('No trips match')).toBeOnTheScreen();
   });
 
+  it('keeps an empty date empty until one is picked', async () => {
+    await pressButton('First day');
+
+    expect(screen.getAllByText('No limit')).toHaveLength(2);
+  });
+
   it('shares nothing and reports no failure after Cancel', async () => {
     let releaseDatabase;
     const databaseLock = new Promise((resolve) => (releaseDatabase = resolve));
@@ -78,10 +89,8 @@ describe('Export', () => {
     await pressButton('Cancel');
     await runInApp(releaseDatabase);
 
-    expect([runtime.services.sharing.lastSharedFile, screen.queryByRole('alert')]).toEqual([
-      null,
-      null,
-    ]);
+    expect(runtime.services.sharing.lastSharedFile).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });
 
@@ -97,12 +106,37 @@ describe('a record that has gone 30 days without a backup', () => {
     expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
   });
 
-  it('is covered by the next backup', async () => {
+  it.each([
+    ['Yes, it’s saved', 'Last backup Jul 12, 2027'],
+    ['Not yet', 'No backup yet'],
+  ])('after the share sheet and "%s", shows "%s"', async (answer, expectedText) => {
     await pressButton('Back up');
     await pressButton('Back up now');
-    expect(screen.getByText('Last backup Jul 12, 2027')).toBeOnTheScreen();
+
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is covered by a saved backup', async () => {
+    await pressButton('Back up');
+    await pressButton('Back up now');
+    await pressButton('Yes, it’s saved');
 
     await pressButton('Back');
+
     expect(screen.queryByText('Time for a backup')).toBeNull();
   });
+});
+
+it('suggests no backup after only the sample trip', async () => {
+  await mountApp(await launchRuntime());
+  for (const name of ['Try demo', 'Sample trip', 'End trip', 'End trip', 'Back']) {
+    await pressButton(name);
+  }
+  await openTab('Boat');
+
+  await advanceClock(30 * DAY_MS);
+
+  expect(screen.queryByText('Time for a backup')).toBeNull();
 });

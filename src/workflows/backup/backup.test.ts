@@ -49,7 +49,7 @@ it('gives back the same log after backup, erase and restore', async () => {
       fc.record({
         species: text,
         notes: text,
-        weightKg: fc.option(degrees),
+        weightKg: fc.option(fc.nat(1e6).map((grams) => grams / 1000)),
         isReleased: fc.boolean(),
       }),
       { maxLength: 4 },
@@ -215,7 +215,8 @@ describe('on another phone', () => {
       reason: expect.stringContaining(expectedReason),
     });
 
-    expect([await dumpDatabase(runtime), listFiles(runtime)]).toEqual([databaseBefore, []]);
+    expect(await dumpDatabase(runtime)).toEqual(databaseBefore);
+    expect(listFiles(runtime)).toEqual([]);
   });
 
   it('refuses when there is too little free space', async () => {

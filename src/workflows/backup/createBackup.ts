@@ -6,7 +6,8 @@ import { findBoat } from '../../features/boat/boatRepository';
 import { getThumbnailPath } from '../../features/catches/photoFiles';
 import { getChecklist } from '../../features/checklist/checklistRepository';
 import { listReminders } from '../../features/tides/reminders/reminderRepository';
-import { prepareExportFile, readFile, writeFile } from '../../features/transfer/exportFile';
+import { prepareExportFile } from '../../features/transfer/exportFile';
+import { readFile, writeFile } from '../../features/transfer/fileStreams';
 import { type ReportProgress, scaleProgress } from '../../features/transfer/job';
 import { createZipWriter, type ZipWriter } from '../../features/transfer/zipArchive';
 import { forEachTrackPage } from '../../features/trips/trackPages';
@@ -119,19 +120,15 @@ export async function createBackup(
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { files, sharing } = runtime.services;
-  const startedAtMs = Date.now();
+
   const { path, mimeType } = prepareExportFile(
     files,
     t('backup.fileTitle'),
-    toCalendarDate(startedAtMs),
+    toCalendarDate(Date.now()),
     'zip',
   );
   await writeFile(files, path, (writer) =>
     writeEntries(runtime, createZipWriter(writer), reportProgress),
   );
   await sharing.shareFile(files.getUri(path), mimeType);
-  await runtime.settings.updateSettings({
-    lastBackupAtMs: startedAtMs,
-    firstChangeSinceBackupMs: null,
-  });
 }

@@ -84,10 +84,12 @@ async function mergeTrip(merge: Merge, entry: ZipEntry): Promise<void> {
     searchText: getTripSearchText(trip),
     checkpoint: null,
   };
-  for (const { id: tripId } of await insertNewRows(merge, 'trips', trips, [row])) {
-    merge.newTripIds.add(tripId);
-    await merge.target.write((session) => session.insert(tripRoutes).values({ tripId, route }));
-  }
+  const newRows = await insertNewRows(merge, 'trips', trips, [row]);
+  if (newRows.length === 0) return;
+  merge.newTripIds.add(trip.id);
+  await merge.target.write((session) =>
+    session.insert(tripRoutes).values({ tripId: trip.id, route }),
+  );
 }
 
 async function mergeTrack({ target, newTripIds }: Merge, entry: ZipEntry): Promise<void> {

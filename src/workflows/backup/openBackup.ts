@@ -12,7 +12,7 @@ import {
 } from './backupFormat';
 import { ExplainedError } from '../../features/errors/describeError';
 import {
-  createDamageError,
+  createCorruptArchiveError,
   listZipEntries,
   type ZipEntry,
 } from '../../features/transfer/zipArchive';
@@ -34,7 +34,7 @@ export interface Backup {
 
 export function parseEntry<Content>(entry: ZipEntry, schema: ZodType<Content>): Content {
   const content = parseJson(strFromU8(entry.readBytes()), schema);
-  if (content === null) throw createDamageError(`${entry.path} does not match its schema`);
+  if (content === null) throw createCorruptArchiveError(`${entry.path} does not match its schema`);
   return content;
 }
 
@@ -68,7 +68,7 @@ export function openBackup(reader: FileReader): Backup {
   });
   const manifest = parseEntry(manifestEntry, manifestSchema);
   if (entries.length - 1 !== manifest.entryCount) {
-    throw createDamageError(
+    throw createCorruptArchiveError(
       `entryCount is ${manifest.entryCount}, but the archive has ${entries.length - 1}`,
     );
   }

@@ -1,6 +1,6 @@
 import { assertFreeSpace } from '../../features/device/freeSpace';
 import { runWithBanner } from '../../features/errors/failureStore';
-import { readFile, writeFile } from '../../features/transfer/exportFile';
+import { readFile, writeFile } from '../../features/transfer/fileStreams';
 import type { ReportProgress } from '../../features/transfer/job';
 import { t } from '../../i18n/translate';
 import { DIRECTORIES } from '../../services/files';
@@ -64,15 +64,15 @@ export async function restoreBackup(
 }
 
 /** A new phone has not been asked for notifications, and without them reminders are turned off. */
-function rescheduleReminders(
+async function rescheduleReminders(
   runtime: Runtime,
   { manifest, newCounts }: RestoreReport,
 ): Promise<void> {
-  return runWithBanner(runtime.failures, t('reminders.scheduleFailed'), async () => {
-    if (manifest.tideReminders.length > 0 || newCounts.maintenance > 0) {
-      await runtime.enqueueReconciliation(runtime.services.notifications.requestPermission);
-    }
-    await reconcileReminders(runtime);
-    await refreshOutdatedStations(runtime);
-  });
+  if (manifest.tideReminders.length > 0 || newCounts.maintenance > 0) {
+    await runWithBanner(runtime.failures, t('reminders.scheduleFailed'), () =>
+      runtime.enqueueReconciliation(runtime.services.notifications.requestPermission),
+    );
+  }
+  await reconcileReminders(runtime);
+  await refreshOutdatedStations(runtime);
 }

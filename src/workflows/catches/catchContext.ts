@@ -4,6 +4,7 @@ import {
   getCatchPosition,
   NO_TIDE,
   toPositionColumns,
+  toTimeColumns,
 } from '../../features/catches/catchRecord';
 import { listNearbySpots } from '../../features/spots/spotRepository';
 import { getBundledStations } from '../../features/tides/data/bundledFiles';
@@ -16,6 +17,7 @@ import { findNearestStation } from '../../features/tides/stationSearch';
 import { getTide } from '../../features/tides/tide';
 import { getTodayStationId } from '../../features/tides/useTides';
 import { findTrackPosition, findTripIdAt } from '../../features/trips/trackLookup';
+import { findTrip } from '../../features/trips/tripRepository';
 import { getDistanceM } from '../../lib/geo';
 import type { Runtime } from '../runtime';
 
@@ -91,4 +93,21 @@ export async function deriveContextFromTime(
     return { tripId, ...(position && toPositionColumns(position)) };
   });
   return { ...changes, ...(await deriveSpotAndTide(runtime, { ...record, ...changes })) };
+}
+
+/** Moves a catch that is later than its trip to that trip's end, and off the phone's position. */
+export async function deriveContextFromTrip(
+  runtime: Runtime,
+  record: Catch,
+): Promise<Partial<Catch>> {
+  const { tripId, caughtAtMs, editedParts } = record;
+  if (tripId === null) return {};
+  const endedAtMs = (await runtime.database.read((session) => findTrip(session, tripId)))
+    ?.endedAtMs;
+  if (!endedAtMs || caughtAtMs <= endedAtMs) return {};
+  const changes = {
+    ...toTimeColumns(endedAtMs),
+    ...(!editedParts.includes('position') && toPositionColumns(null)),
+  };
+  return { ...changes, ...(await deriveContextFromTime(runtime, { ...record, ...changes })) };
 }

@@ -26,7 +26,12 @@ import {
 } from './pdfArticles';
 
 /** The whole document is in memory while it prints. The catches of trips count as records. */
-export const MAX_PDF_RECORD_COUNT = 500;
+export const MAX_PDF_RECORD_COUNTS: Record<DataSetName, number> = {
+  trips: 500,
+  catches: 500,
+  spots: 5000,
+  maintenance: 5000,
+};
 
 interface Layout<Row> {
   renderRecord: (runtime: Runtime, record: Row) => Promise<string[]>;
@@ -102,6 +107,7 @@ export async function buildPdfHtml<Name extends DataSetName>(
   reportProgress: ReportProgress,
 ): Promise<string> {
   const layout = LAYOUTS[selection.dataSet];
+  const maxCount = MAX_PDF_RECORD_COUNTS[selection.dataSet];
   const records: RecordTypes[Name][] = [];
   const sections: string[] = [];
   let articleCount = 0;
@@ -115,10 +121,10 @@ export async function buildPdfHtml<Name extends DataSetName>(
         const articles = await layout.renderRecord(runtime, record);
         sections.push(`<section>${articles.join('')}</section>`);
         articleCount += articles.length;
-        if (articleCount > MAX_PDF_RECORD_COUNT) {
+        if (articleCount > maxCount) {
           throw new ExplainedError(
-            `The PDF has more than ${MAX_PDF_RECORD_COUNT} records`,
-            t('exports.pdfTooLarge', { max: MAX_PDF_RECORD_COUNT }),
+            `The PDF has more than ${maxCount} records`,
+            t('exports.pdfTooLarge', { max: maxCount }),
           );
         }
         await reportPageProgress(index / page.length);
@@ -130,7 +136,7 @@ export async function buildPdfHtml<Name extends DataSetName>(
   const dataSetTitle = t(`logbook.sections.${selection.dataSet}`);
   return `<!doctype html><html lang="en"><meta charset="utf-8"><style>${PRINT_STYLES}</style>
     <header>
-      <p class="overline">${joinDetails(t('exports.pdfOverline'), selection.isDemo && t('boat.demoBoat'))}</p>
+      <p class="overline">${joinDetails(t('exports.pdfOverline'), selection.isDemo && t('common.demo'))}</p>
       <h1>${escapeMarkup(joinDetails(boat?.name, dataSetTitle))}</h1>
       <p class="muted">${escapeMarkup(joinDetails(boat?.type, describeDateRange(selection)))}</p>
       ${renderFigures([[dataSetTitle, formatCount(records.length).text], ...layout.getTotals(records, runtime.settings.getState())])}

@@ -55,12 +55,12 @@ function matchSelection({
   requiresPosition,
 }: Selection): SQL | undefined {
   const { table, sortColumn } = DATA_SETS[dataSet];
-  const holdsDates = dataSet === 'maintenance';
+  const isDateColumn = dataSet === 'maintenance';
   return and(
     eq(table.isDemo, isDemo),
     id ? eq(table.id, id) : undefined,
-    fromDate ? gte(sortColumn, holdsDates ? fromDate : fromCalendarDate(fromDate, 0)) : undefined,
-    toDate ? lte(sortColumn, holdsDates ? toDate : fromCalendarDate(toDate, 24) - 1) : undefined,
+    fromDate ? gte(sortColumn, isDateColumn ? fromDate : fromCalendarDate(fromDate, 0)) : undefined,
+    toDate ? lte(sortColumn, isDateColumn ? toDate : fromCalendarDate(toDate, 24) - 1) : undefined,
     dataSet === 'trips' ? eq(trips.status, 'ended') : undefined,
     dataSet === 'catches' && requiresPosition ? isNotNull(catches.lat) : undefined,
   );
@@ -82,19 +82,19 @@ export async function forEachRecordPage<Name extends DataSetName>(
 ): Promise<void> {
   const { table, sortColumn } = DATA_SETS[selection.dataSet];
   const recordCount = await database.read((session) => countRecords(session, selection));
-  let followsLastPage: SQL | undefined;
+  let cursorCondition: SQL | undefined;
   for (let readCount = 0; ; readCount += RECORDS_PER_PAGE) {
     const rows = await database.read((session) =>
       session
         .select({ record: table, sortValue: sortColumn })
         .from(table)
-        .where(and(matchSelection(selection), followsLastPage))
+        .where(and(matchSelection(selection), cursorCondition))
         .orderBy(sortColumn, table.id)
         .limit(RECORDS_PER_PAGE),
     );
     const lastRow = rows.at(-1);
     if (!lastRow) return;
-    followsLastPage = sql`(${sortColumn}, ${table.id}) > (${lastRow.sortValue}, ${lastRow.record.id})`;
+    cursorCondition = sql`(${sortColumn}, ${table.id}) > (${lastRow.sortValue}, ${lastRow.record.id})`;
     const reportPageProgress = scaleProgress(
       reportProgress,
       readCount / recordCount,

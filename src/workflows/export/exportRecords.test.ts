@@ -193,10 +193,10 @@ describe('PDF', () => {
     expect(await exportText(runtime, 'spots', 'pdf')).toContain('&lt;script&gt;');
   });
 
-  it('asks for a shorter date range above 500 records', async () => {
-    for (let index = 0; index <= 500; index += 1) await addSpot({});
+  it('asks for a shorter date range above 500 catches', async () => {
+    for (let index = 0; index <= 500; index += 1) await addCatch(runtime);
 
-    await expect(exportText(runtime, 'spots', 'pdf')).rejects.toMatchObject({
+    await expect(exportText(runtime, 'catches', 'pdf')).rejects.toMatchObject({
       reason: expect.stringContaining('shorter date range'),
     });
   });

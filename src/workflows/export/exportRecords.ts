@@ -1,4 +1,5 @@
-import { prepareExportFile, writeTextFile } from '../../features/transfer/exportFile';
+import { prepareExportFile } from '../../features/transfer/exportFile';
+import { writeTextFile } from '../../features/transfer/fileStreams';
 import type { ReportProgress } from '../../features/transfer/job';
 import type { Trip } from '../../features/trips/tripRepository';
 import { t } from '../../i18n/translate';
@@ -17,7 +18,7 @@ interface FileName {
 function getFileName({ dataSet, isDemo, fromDate, toDate }: Selection): FileName {
   const endDate = toDate ?? toCalendarDate(Date.now());
   return {
-    title: `${isDemo ? t('boat.demoBoat') : ''} ${t(`logbook.sections.${dataSet}`)}`,
+    title: `${isDemo ? t('common.demo') : ''} ${t(`logbook.sections.${dataSet}`)}`,
     dateText: fromDate ? t('exports.dateRange', { fromDate, endDate }) : endDate,
   };
 }

@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
 import type { Units } from '../../features/settings/settings';
-import type { WriteText } from '../../features/transfer/exportFile';
+import type { WriteText } from '../../features/transfer/fileStreams';
 import type { ReportProgress } from '../../features/transfer/job';
 import { getAverageSpeedMs } from '../../features/trips/recording/activeTrip';
 import { getTripNames } from '../../features/trips/tripRepository';
@@ -76,7 +76,7 @@ function getColumns({ distanceUnit, speedUnit, lengthUnit }: Units): {
     ],
     spots: [
       [t('common.name'), (spot) => spot.name],
-      [t('spots.category'), (spot) => t(`spots.categories.${spot.category}`)],
+      [t('common.category'), (spot) => t(`spots.categories.${spot.category}`)],
       [t('catches.time'), (spot) => toOffsetIsoString(spot.createdAtMs)],
       ...LOCATION_COLUMNS,
       NOTES_COLUMN,
@@ -106,8 +106,8 @@ export async function writeCsv<Name extends DataSetName>(
   const columns = getColumns(settings.getState())[selection.dataSet];
   writeText(BYTE_ORDER_MARK + formatRows([columns.map(([header]) => header)]));
   await forEachRecordPage(database, selection, reportProgress, async (records) => {
-    const tripIds = records.flatMap(
-      (record: RecordTypes[DataSetName]) => ('tripId' in record && record.tripId) || [],
+    const tripIds = records.flatMap((record: RecordTypes[DataSetName]) =>
+      'tripId' in record && record.tripId !== null ? [record.tripId] : [],
     );
     const tripNames = await database.read((session) => getTripNames(session, tripIds));
     writeText(

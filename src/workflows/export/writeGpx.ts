@@ -3,7 +3,7 @@ import { listTripCatches } from '../../features/catches/catchRepository';
 import { describeSize, getCatchTitle } from '../../features/catches/catchText';
 import { GPX_SYMBOLS } from '../../features/spots/gpxSymbols';
 import { listTripSpots, type Spot } from '../../features/spots/spotRepository';
-import type { WriteText } from '../../features/transfer/exportFile';
+import type { WriteText } from '../../features/transfer/fileStreams';
 import {
   formatTrackPoint,
   formatTrackStart,

@@ -6,6 +6,7 @@ const MAX_EXAMPLE_COUNT = 3;
 export type FindingKind =
   | 'duplicateSpots'
   | 'duplicateTrips'
+  | 'loggedCatches'
   | 'plannedRoutes'
   | 'untimedTracks'
   | 'invalidCoordinates'

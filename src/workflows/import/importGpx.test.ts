@@ -1,5 +1,6 @@
-import { createFix, createRun, NOW_MS } from '../../../test/factories/fixes';
+import { createFix, createRun, HARBOR, NOW_MS } from '../../../test/factories/fixes';
 import { createGpx, createTrackXml, createWaypointXml } from '../../../test/factories/gpx';
+import { addCatch } from '../../../test/factories/records';
 import { exportText, importText } from '../../../test/factories/transfer';
 import { launchRuntime, recordTrip, selectRows } from '../../../test/launchRuntime';
 import { trips } from '../../db/schema/trips';
@@ -36,6 +37,15 @@ it('recognises its own export of a trip as a duplicate', async () => {
   expect(await importText(runtime, await exportText(runtime, 'trips', 'gpx'))).toMatchObject({
     tripCount: 0,
     findings: [{ kind: 'duplicateTrips' }],
+  });
+});
+
+it('makes no spot of a catch in its own export', async () => {
+  await addCatch(runtime, { ...HARBOR, caughtAtMs: NOW_MS + 123 });
+
+  expect(await importText(runtime, await exportText(runtime, 'catches', 'gpx'))).toMatchObject({
+    spotCount: 0,
+    findings: [{ kind: 'loggedCatches' }],
   });
 });
 

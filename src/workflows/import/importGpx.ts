@@ -1,12 +1,13 @@
+import { hasCatchAt } from '../../features/catches/catchRepository';
 import { getGpxCategory } from '../../features/spots/gpxSymbols';
 import { hasSimilarSpot, saveSpot } from '../../features/spots/spotRepository';
-import { readFile } from '../../features/transfer/exportFile';
+import { readFile } from '../../features/transfer/fileStreams';
 import { type GpxElement, parseGpxTime } from '../../features/transfer/gpxParser';
 import type { ReportProgress } from '../../features/transfer/job';
 import { readGpx } from '../../features/transfer/readGpx';
 import { t } from '../../i18n/translate';
 import type { FileReader } from '../../services/files';
-import { noteLogChange } from '../backup/backupReminder';
+import { recordLogChange } from '../backup/backupReminder';
 import type { Runtime } from '../runtime';
 import { addFinding, type GpxReport, toNameAndNotes } from './gpxReport';
 import { type ImportMode, type ImportTarget, runImport } from './importTarget';
@@ -25,6 +26,14 @@ async function importElements(
   async function importWaypoint({ position, texts }: GpxElement): Promise<void> {
     if (!position) return addFinding(report, 'invalidCoordinates', texts.name);
     const { name, notes, isShortened } = toNameAndNotes(texts, t('spots.waypoint'));
+    const createdAtMs = parseGpxTime(texts.time) ?? Date.now();
+    // Wakeline's own export writes each catch as a waypoint.
+    if (
+      texts.type === 'catch' &&
+      (await target.read((session) => hasCatchAt(session, createdAtMs)))
+    ) {
+      return addFinding(report, 'loggedCatches', name);
+    }
     const key = `${name} ${position.lat} ${position.lon}`;
     if (
       seenKeys.has(key) ||
@@ -34,7 +43,6 @@ async function importElements(
     }
     seenKeys.add(key);
     const category = getGpxCategory(texts.sym, texts.type);
-    const createdAtMs = parseGpxTime(texts.time) ?? Date.now();
     await target.write((session) =>
       saveSpot(session, {
         ...position,
@@ -91,6 +99,6 @@ export async function importGpx(
       importElements(reader, target, system.createUuid, reportProgress),
     ),
   );
-  if (mode === 'commit') noteLogChange(runtime);
+  if (mode === 'commit') await recordLogChange(runtime);
   return report;
 }

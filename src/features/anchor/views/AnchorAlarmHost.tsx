@@ -10,7 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Figure } from '../../../ui/Instrument';
-import { Column, Row } from '../../../ui/Layout';
+import { Column, Row, Underlay } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { useBackButton } from '../../../ui/useBackButton';
 import { useKeepAwake } from '../../../ui/useKeepAwake';
@@ -18,7 +18,7 @@ import { useSetting } from '../../settings/settingsStore';
 import { useAnchorMonitor, useAnchorWatch } from '../anchorMonitor';
 import { getDriftM } from '../anchorWatch';
 import { SwingDiagram } from './SwingDiagram';
-import { useIsForegroundOnly } from './WatchLimits';
+import { useIsForegroundOnly } from '../useWatchStatus';
 
 function ignoreBackButton(): void {
   // Only Acknowledge ends an alarm, and the screen underneath must stay as it is.
@@ -60,7 +60,7 @@ function AlarmScreen(): ReactElement | null {
         <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.3}>
           {t(`anchor.alarmDetails.${kind}`, {
             radius: formatLength(watch.radiusM, lengthUnit).text,
-            time: formatTime(kind === 'drag' ? sinceMs : watch.lastContactAtMs).text,
+            time: formatTime(kind === 'drag' ? sinceMs : watch.fixReceivedAtMs).text,
           })}
         </Text>
       </Column>
@@ -85,9 +85,7 @@ export function AnchorAlarmHost({ children }: PropsWithChildren): ReactElement {
   useKeepAwake(useIsForegroundOnly() || isAlarming);
   return (
     <>
-      <Column fill aria-hidden={isAlarming}>
-        {children}
-      </Column>
+      <Underlay isCovered={isAlarming}>{children}</Underlay>
       {isAlarming && <AlarmScreen />}
     </>
   );

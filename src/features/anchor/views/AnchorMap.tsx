@@ -1,11 +1,9 @@
-import { circle as createCirclePolygon } from '@turf/circle';
-import { featureCollection, lineString } from '@turf/helpers';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '../../../i18n/translate';
-import { type Position, toLonLat, toPosition, unwrapLongitude } from '../../../lib/geo';
-import type { MapCamera, MapOverlay } from '../../../services/map';
+import { type Position, toLonLat, toPosition } from '../../../lib/geo';
+import type { MapCamera } from '../../../services/map';
 import { useColors } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
 import { Column } from '../../../ui/Layout';
@@ -16,65 +14,10 @@ import { getZoomForScale } from '../../map/mapScale';
 import { createBoatMarker, createPinMarker } from '../../map/markers';
 import { useAnchorWatch } from '../anchorMonitor';
 import { isBoatOutside } from '../anchorWatch';
+import { createCircleOverlay, createLineOverlay } from './anchorOverlays';
 
 /** The circle's diameter as a fraction of the map's shorter side. */
 const CIRCLE_SIZE_FRACTION = 0.6;
-
-function createCircleOverlay(anchor: Position | null, radiusM: number, color: string): MapOverlay {
-  return {
-    id: 'circle',
-    data: featureCollection(
-      anchor ? [createCirclePolygon(toLonLat(anchor), radiusM, { units: 'meters' })] : [],
-    ),
-    layers: [
-      {
-        id: 'circle-fill',
-        source: 'circle',
-        type: 'fill',
-        paint: { 'fill-color': color, 'fill-opacity': 0.12 },
-      },
-      {
-        id: 'circle-line',
-        source: 'circle',
-        type: 'line',
-        paint: { 'line-color': color, 'line-width': 2.5 },
-      },
-    ],
-  };
-}
-
-/** The circle of the active watch, for the main map. */
-export function useAnchorCircleOverlay(): MapOverlay {
-  const anchor = useAnchorWatch((watch) => watch.anchor);
-  const radiusM = useAnchorWatch((watch) => watch.radiusM) ?? 0;
-  const color = useColors()[useAnchorWatch(isBoatOutside) ? 'error' : 'success'];
-  return useMemo(() => createCircleOverlay(anchor, radiusM, color), [anchor, radiusM, color]);
-}
-
-function createLineOverlay(
-  id: string,
-  positions: Position[],
-  color: string,
-  dashes = [1, 0],
-): MapOverlay {
-  const coordinates = positions.map(({ lat, lon }) => [
-    unwrapLongitude(lon, positions[0]?.lon ?? 0),
-    lat,
-  ]);
-  return {
-    id,
-    data: featureCollection(coordinates.length > 1 ? [lineString(coordinates)] : []),
-    layers: [
-      {
-        id: `${id}-line`,
-        source: id,
-        type: 'line',
-        layout: { 'line-join': 'round' },
-        paint: { 'line-color': color, 'line-width': 1.5, 'line-dasharray': dashes },
-      },
-    ],
-  };
-}
 
 interface AnchorMapProps {
   anchor: Position | null;

@@ -8,8 +8,9 @@ import { Caption } from '../../../ui/Text';
 import { useSetting } from '../../settings/settingsStore';
 import { useAnchorWatch } from '../anchorMonitor';
 import { describeDrift } from '../anchorText';
-import { useIsForegroundOnly } from './WatchLimits';
-import { useWatchStatus, WatchStatusChip } from './WatchStatusChip';
+import { useIsForegroundOnly } from '../useWatchStatus';
+import { WatchStatusChip } from './WatchStatusChip';
+import { useWatchStatus } from '../useWatchStatus';
 
 export function AnchorWatchCard({ onPress }: { onPress: () => void }): ReactElement | null {
   const lengthUnit = useSetting('lengthUnit');
@@ -21,7 +22,7 @@ export function AnchorWatchCard({ onPress }: { onPress: () => void }): ReactElem
     <ListCard>
       <ListRow
         title={t('anchor.isOn')}
-        subtitle={hasFix ? drift : t('anchor.waitingTitle')}
+        subtitle={hasFix ? drift : t('location.waitingForFix')}
         leading={<IconTile name="anchor" />}
         trailing={<WatchStatusChip />}
         onPress={onPress}

@@ -53,7 +53,9 @@ export function RadiusControl({ radiusM, onChange }: RadiusControlProps): ReactE
           maximumValue={MAX_RADIUS_M}
           step={1}
           value={radiusM}
-          onValueChange={setSlidingRadiusM}
+          onSlidingStart={setSlidingRadiusM}
+          // A screen reader changes the value without starting or completing a slide.
+          onValueChange={slidingRadiusM === null ? applyRadius : setSlidingRadiusM}
           onSlidingComplete={applyRadius}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}

@@ -57,7 +57,7 @@ export function SetAnchorPanel({
         <Banner
           tone="warning"
           icon="crosshairs-question"
-          title={t('anchor.waitingTitle')}
+          title={t('location.waitingForFix')}
           message={t('anchor.waitingMessage')}
         />
       )}

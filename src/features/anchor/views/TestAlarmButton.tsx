@@ -1,25 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { t } from '../../../i18n/translate';
 import { SECOND_MS } from '../../../lib/time';
+import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/Button';
 import { useAnchorMonitor } from '../anchorMonitor';
 
 const TEST_DURATION_MS = 8 * SECOND_MS;
 
 export function TestAlarmButton(): ReactElement {
+  const { appState, notifications } = useServices();
   const monitor = useAnchorMonitor();
   const isTesting = useStore(monitor, (state) => state.isTestingAlarm);
 
+  const { mutate: requestPermission } = useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    meta: { failureTitle: t('anchor.failures.permissions') },
+  });
+
   useEffect(() => {
     if (!isTesting) return;
-    const timeoutId = setTimeout(() => void monitor.setTestingAlarm(false), TEST_DURATION_MS);
+    function stopTest(): void {
+      void monitor.setTestingAlarm(false);
+    }
+    const timeoutId = setTimeout(stopTest, TEST_DURATION_MS);
+    // Android pauses the timer when the screen locks.
+    const removeListener = appState.addChangeListener(() => {
+      if (!appState.isForeground()) stopTest();
+    });
     return () => {
       clearTimeout(timeoutId);
-      void monitor.setTestingAlarm(false);
+      removeListener();
+      stopTest();
     };
-  }, [isTesting, monitor]);
+  }, [appState, isTesting, monitor]);
+
+  function toggleTest(): void {
+    if (isTesting) void monitor.setTestingAlarm(false);
+    else requestPermission(undefined, { onSettled: () => void monitor.setTestingAlarm(true) });
+  }
 
   return (
     <Button
@@ -27,7 +48,7 @@ export function TestAlarmButton(): ReactElement {
       variant="outlined"
       icon={isTesting ? 'volume-off' : 'volume-high'}
       label={t(isTesting ? 'anchor.stopTest' : 'anchor.test')}
-      onPress={() => void monitor.setTestingAlarm(!isTesting)}
+      onPress={toggleTest}
     />
   );
 }

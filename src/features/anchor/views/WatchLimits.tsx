@@ -10,15 +10,7 @@ import { useDeviceQuery, useNotificationAccess } from '../../device/useDeviceQue
 import { useCreateSettingsAction } from '../../device/useSettingsAction';
 import { useLocationTracker } from '../../location/locationTracker';
 import { useAnchorWatch } from '../anchorMonitor';
-
-/** True when a watch is active and cannot rely on fixes in the background. */
-export function useIsForegroundOnly(): boolean {
-  const isWatching = useAnchorWatch(() => true) ?? false;
-  return useStore(
-    useLocationTracker(),
-    ({ access, hasTaskFailed }) => isWatching && (hasTaskFailed || !access?.isBackgroundGranted),
-  );
-}
+import { useIsForegroundOnly } from '../useWatchStatus';
 
 /** One line for each condition that weakens the active watch, with the action that fixes it. */
 export function WatchLimits(): ReactElement {
@@ -26,7 +18,11 @@ export function WatchLimits(): ReactElement {
   const createSettingsAction = useCreateSettingsAction();
   const isForegroundOnly = useIsForegroundOnly();
   const hasLowBattery = useAnchorWatch((watch) => watch.hasLowBattery);
-  const isDoNotDisturbOn = useNotificationAccess()?.isDoNotDisturbOn;
+  const isBackgroundGranted = useStore(
+    useLocationTracker(),
+    ({ access }) => access?.isBackgroundGranted,
+  );
+  const { isDoNotDisturbOn, isAlarmChannelMuted } = useNotificationAccess() ?? {};
   const isOptimized = useDeviceQuery('batteryOptimization', battery.isOptimizationEnabled);
   return (
     <>
@@ -35,11 +31,24 @@ export function WatchLimits(): ReactElement {
           tone="warning"
           icon="cellphone"
           title={t('anchor.limits.foregroundOnlyTitle')}
-          message={t('anchor.limits.foregroundOnlyMessage')}
-          action={createSettingsAction(system.openAppSettings)}
+          message={t(
+            isBackgroundGranted
+              ? 'anchor.limits.taskFailedMessage'
+              : 'anchor.limits.foregroundOnlyMessage',
+          )}
+          action={isBackgroundGranted ? undefined : createSettingsAction(system.openAppSettings)}
         />
       )}
       <NotificationsOffBanner message={t('anchor.limits.notificationsMessage')} />
+      {isAlarmChannelMuted && (
+        <Banner
+          tone="warning"
+          icon="bell-off-outline"
+          title={t('anchor.limits.channelMutedTitle')}
+          message={t('anchor.limits.notificationsMessage')}
+          action={createSettingsAction(system.openAppSettings)}
+        />
+      )}
       {isOptimized && (
         <Banner
           tone="warning"

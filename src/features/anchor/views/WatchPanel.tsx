@@ -16,7 +16,7 @@ import { type AnchorWatch, getDriftM, isBoatOutside, MAX_RADIUS_M } from '../anc
 import { RadiusControl } from './RadiusControl';
 import { TestAlarmButton } from './TestAlarmButton';
 import { WatchLimits } from './WatchLimits';
-import { useWatchStatus } from './WatchStatusChip';
+import { useWatchStatus } from '../useWatchStatus';
 
 const WIDENING_MARGIN_M = 10;
 const MIN_BEARING_DISTANCE_M = 1;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../../i18n/translate';
@@ -36,6 +36,7 @@ export function CameraOverlay({ onPhoto, onClose }: CameraOverlayProps): ReactEl
     meta: { failureTitle: t('catches.photo.cameraFailed') },
   });
   useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Column

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatDateTime } from '../../../i18n/formatTime';
 import { t } from '../../../i18n/translate';
 import { formatPosition } from '../../../lib/coordinates';
+import { spacing } from '../../../theme/tokens';
 import { ListCard } from '../../../ui/Card';
 import { DateField } from '../../../ui/DateField';
 import { SegmentedField } from '../../../ui/Field';
@@ -146,4 +147,6 @@ export function ContextRows({ form: { control }, editor }: ContextRowsProps): Re
   );
 }
 
-const styles = StyleSheet.create({ editor: { paddingHorizontal: 14, paddingBottom: 14 } });
+const styles = StyleSheet.create({
+  editor: { paddingHorizontal: spacing.inset, paddingBottom: spacing.inset },
+});

@@ -2,10 +2,8 @@ import { z } from 'zod';
 
 import { catchSchema } from '../../../db/recordSchemas';
 import { t } from '../../../i18n/translate';
-import { parseJson } from '../../../lib/parseJson';
 import { MINUTE_MS } from '../../../lib/time';
 import { type LengthUnit, UNIT_FAMILIES } from '../../../lib/units';
-import type { KeyValueService } from '../../../services/storage';
 import {
   createPositionSchema,
   notesSchema,
@@ -15,8 +13,6 @@ import {
 import { createNumberSchema, type NumberField, toNumberText } from '../../forms/measurementFields';
 import { type Catch, getCatchPosition } from '../catchRecord';
 
-const DRAFT_STORAGE_KEY = 'wakeline.catchDraft';
-
 /** The record being edited, with the text of the fields that must be parsed. */
 const fieldsSchema = catchSchema.extend({
   species: z.string(),
@@ -25,7 +21,7 @@ const fieldsSchema = catchSchema.extend({
   positionText: z.string(),
   tideHeightText: z.string(),
 });
-const draftSchema = z.object({
+export const draftSchema = z.object({
   fields: fieldsSchema,
   isNew: z.boolean(),
   /** The photo of the saved catch, which is deleted if the draft replaces it. */
@@ -108,18 +104,4 @@ export function createCatchFormSchema(
       lengthM: fields.lengthText,
       weightKg: fields.weightText,
     }));
-}
-
-export function storeCatchDraft(
-  keyValue: KeyValueService,
-  draft: CatchDraft | null,
-): Promise<void> {
-  return draft
-    ? keyValue.setItem(DRAFT_STORAGE_KEY, JSON.stringify(draft))
-    : keyValue.removeItem(DRAFT_STORAGE_KEY);
-}
-
-/** Returns the draft of a form that was open when the app was killed. */
-export async function loadCatchDraft(keyValue: KeyValueService): Promise<CatchDraft | null> {
-  return parseJson((await keyValue.getItem(DRAFT_STORAGE_KEY)) ?? '', draftSchema);
 }

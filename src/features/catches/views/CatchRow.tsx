@@ -24,6 +24,10 @@ export function CatchRow({
 }): ReactElement {
   const lengthUnit = useSetting('lengthUnit');
   const tide = describeCatchTide(record, lengthUnit);
+  const sizeAndOutcome = joinDetails(
+    describeSize(record, lengthUnit),
+    t(record.isReleased ? 'catches.released' : 'catches.kept'),
+  );
   const thumbnail =
     record.photoPath === null ? (
       <IconTile name="fish" tone="accent" size={THUMBNAIL_SIZE} />
@@ -36,15 +40,11 @@ export function CatchRow({
     <ListRow
       title={getCatchTitle(record)}
       subtitle={formatDateTime(record.caughtAtMs)}
+      spokenDetails={joinDetails(sizeAndOutcome, tide)}
       leading={thumbnail}
       onPress={onPress}
     >
-      <Text variant="captionStrong">
-        {joinDetails(
-          describeSize(record, lengthUnit),
-          t(record.isReleased ? 'catches.released' : 'catches.kept'),
-        )}
-      </Text>
+      <Text variant="captionStrong">{sizeAndOutcome}</Text>
       {tide !== '' && <Caption>{tide}</Caption>}
     </ListRow>
   );

@@ -9,7 +9,7 @@ import type { TimeRange } from '../../../lib/time';
 import { fromWallClock, toWallClock } from '../../../lib/timeZone';
 import { convertFromSi, convertToSi } from '../../../lib/units';
 import { useColors } from '../../../theme/theme';
-import { fontFamily, NIGHT_SHADE_COLOR } from '../../../theme/tokens';
+import { fontFamily, HERO_SHADE_COLOR } from '../../../theme/tokens';
 import { useContentWidth } from '../../../ui/Layout';
 import { useSetting } from '../../settings/settingsStore';
 import { listFishingWindows } from '../fishingWindows';
@@ -54,12 +54,7 @@ export function DayChart({ tides, day, nowMs }: DayChartProps): ReactElement {
         <Svg width={width} height={height}>
           <Rect width={width} height={height} fill={colors.onHero} opacity={0.06} />
           {listNightRanges(tides.station, day).map((night) => (
-            <Rect
-              key={night.startMs}
-              {...getSpan(night)}
-              height={height}
-              fill={NIGHT_SHADE_COLOR}
-            />
+            <Rect key={night.startMs} {...getSpan(night)} height={height} fill={HERO_SHADE_COLOR} />
           ))}
           {ticks(lowest, highest, 3).map((tick) => {
             const y = scaleHeight(convertToSi(tick, lengthUnit));

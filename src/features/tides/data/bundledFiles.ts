@@ -27,8 +27,8 @@ export interface HarmonicsFile {
       referenceId: string,
       highDelayMin: number,
       lowDelayMin: number,
-      highHeight: number,
-      lowHeight: number,
+      highHeightAdjustment: number,
+      lowHeightAdjustment: number,
       heightType: 'ratio' | 'fixed',
     ]
   >;

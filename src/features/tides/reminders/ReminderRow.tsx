@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatDateTime, formatDuration } from '../../../i18n/formatTime';
 import { t } from '../../../i18n/translate';
-import { useCurrentMinuteMs } from '../../../lib/clock';
+import { useCurrentMinuteMs } from '../../../services/useClock';
 import { IconTile } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Caption } from '../../../ui/Text';

@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { formatTideHeight } from '../../../i18n/formatQuantity';
 import { formatZoneName } from '../../../i18n/formatTime';
 import { joinDetails, t } from '../../../i18n/translate';
-import { useCurrentMinuteMs } from '../../../lib/clock';
+import { useCurrentMinuteMs } from '../../../services/useClock';
 import { HOUR_MS } from '../../../lib/time';
 import { useColors } from '../../../theme/theme';
 import { Card } from '../../../ui/Card';

@@ -5,9 +5,9 @@ import Svg from 'react-native-svg';
 import { formatTideHeight } from '../../../i18n/formatQuantity';
 import { formatDuration, formatTime, formatZoneName } from '../../../i18n/formatTime';
 import { joinDetails, t } from '../../../i18n/translate';
-import { useCurrentMinuteMs } from '../../../lib/clock';
+import { useCurrentMinuteMs } from '../../../services/useClock';
 import { HOUR_MS, SECOND_MS } from '../../../lib/time';
-import { NIGHT_SHADE_COLOR, spacing } from '../../../theme/tokens';
+import { HERO_SHADE_COLOR, spacing } from '../../../theme/tokens';
 import { HeroCard } from '../../../ui/HeroCard';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row, useContentWidth } from '../../../ui/Layout';
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
-    backgroundColor: NIGHT_SHADE_COLOR,
+    backgroundColor: HERO_SHADE_COLOR,
   },
   fill: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { joinDetails, t } from '../../../i18n/translate';
 import { isInRange, type TimeRange } from '../../../lib/time';
 import { getDayRange } from '../../../lib/timeZone';
 import { useColors } from '../../../theme/theme';
-import { NIGHT_SHADE_COLOR, radius, spacing } from '../../../theme/tokens';
+import { HERO_SHADE_COLOR, radius, spacing } from '../../../theme/tokens';
 import { HeroCard } from '../../../ui/HeroCard';
 import { Instrument } from '../../../ui/Instrument';
 import { Column, Row } from '../../../ui/Layout';
@@ -96,7 +96,11 @@ export function StationHero({ tides, tide, day, nowMs }: StationHeroProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: 14, paddingVertical: spacing.md },
-  legend: { paddingHorizontal: 14, paddingVertical: 10, backgroundColor: NIGHT_SHADE_COLOR },
+  header: { paddingHorizontal: spacing.inset, paddingVertical: spacing.md },
+  legend: {
+    paddingHorizontal: spacing.inset,
+    paddingVertical: 10,
+    backgroundColor: HERO_SHADE_COLOR,
+  },
   swatch: { width: 16, height: 8, borderWidth: 1.5, borderRadius: radius.pill },
 });

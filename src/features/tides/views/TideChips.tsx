@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatTideHeight } from '../../../i18n/formatQuantity';
 import { t } from '../../../i18n/translate';
-import { useClock, useCurrentMinuteMs } from '../../../lib/clock';
+import { useClock, useCurrentMinuteMs } from '../../../services/useClock';
 import { StatusChip } from '../../../ui/StatusChip';
 import { useSetting } from '../../settings/settingsStore';
 import { getCacheStatus, getTide } from '../tide';

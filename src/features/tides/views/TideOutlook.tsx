@@ -79,7 +79,7 @@ export function TideOutlook({
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  day: { paddingHorizontal: spacing.inset, paddingVertical: spacing.md },
   events: { rowGap: spacing.sm },
   event: { minWidth: '25%' },
 });

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
 import {
   type ActiveTrip,
@@ -24,6 +24,7 @@ import { t } from '../../../i18n/translate';
 import { createRequiredContext } from '../../../lib/requiredContext';
 import { createSerialQueue } from '../../../lib/serialQueue';
 import type { LocationFix } from '../../../services/location';
+import { useForegroundStore } from '../../../services/useForegroundValue';
 import { type FailureStore, runWithBanner } from '../../errors/failureStore';
 
 interface RecorderState {
@@ -55,13 +56,13 @@ export function createTripRecorder(
   let unsavedPoints: TrackPoint[] = [];
   let savedTrip: ActiveTrip | null = null;
 
-  async function restoreTrip(): Promise<void> {
+  async function loadSavedTrip(): Promise<void> {
     savedTrip = await database.read(findActiveTrip);
     unsavedPoints = [];
     store.setState({ trip: savedTrip && detectInterruption(savedTrip, Date.now()) });
   }
 
-  async function startTrip(isDemo: boolean): Promise<void> {
+  async function saveNewTrip(isDemo: boolean): Promise<void> {
     if (store.getState().trip) return;
     const trip = createActiveTrip(createUuid(), Date.now(), isDemo);
     await database.write((session) => insertActiveTrip(session, trip));
@@ -82,7 +83,7 @@ export function createTripRecorder(
     unsavedPoints = unsavedPoints.slice(points.length);
   }
 
-  async function endTrip(endPoint: 'now' | 'interruption'): Promise<string | null> {
+  async function saveEndedTrip(endPoint: 'now' | 'interruption'): Promise<string | null> {
     const { trip } = store.getState();
     if (!trip) return null;
     const points = [...unsavedPoints];
@@ -121,9 +122,9 @@ export function createTripRecorder(
 
   return {
     ...store,
-    restoreTrip: () => enqueueTask(restoreTrip),
-    startTrip: (options) => enqueueTask(() => startTrip(options?.isDemo ?? false)),
-    endTrip: (endPoint) => enqueueTask(() => endTrip(endPoint)),
+    restoreTrip: () => enqueueTask(loadSavedTrip),
+    startTrip: (options) => enqueueTask(() => saveNewTrip(options?.isDemo ?? false)),
+    endTrip: (endPoint) => enqueueTask(() => saveEndedTrip(endPoint)),
     recordFixes,
     pauseTrip: () => changeTrip(pauseTrip),
     resumeTrip: () => changeTrip(resumeTrip),
@@ -136,5 +137,9 @@ export const [TripRecorderContext, useTripRecorder] =
 
 /** Selects a value from the unfinished trip, or returns null when there is none. */
 export function useActiveTrip<Value>(selectValue: (trip: ActiveTrip) => Value): Value | null {
-  return useStore(useTripRecorder(), ({ trip }) => trip && selectValue(trip));
+  return useForegroundStore(useTripRecorder(), ({ trip }) => trip && selectValue(trip));
+}
+
+export function useHasTrip(): boolean {
+  return useForegroundStore(useTripRecorder(), ({ trip }) => trip !== null);
 }

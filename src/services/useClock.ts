@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-
-import { MINUTE_MS, SECOND_MS } from './time';
+import { useForegroundValue } from './useForegroundValue';
+import { MINUTE_MS, SECOND_MS } from '../lib/time';
 
 const listeners = new Set<() => void>();
 let intervalId: ReturnType<typeof setInterval> | undefined;
@@ -20,7 +19,7 @@ function subscribeToClock(listener: () => void): () => void {
 export function useClock<Value extends string | number | boolean>(
   selectValue: (nowMs: number) => Value,
 ): Value {
-  return useSyncExternalStore(subscribeToClock, () => selectValue(Date.now()));
+  return useForegroundValue(subscribeToClock, () => selectValue(Date.now()));
 }
 
 export function useCurrentMinuteMs(): number {
