@@ -4,6 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// Playwright's output would otherwise trigger Fast Refresh in the middle of a test.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/](screenshots|test-results)[\\/]/,
+].flat();
 config.resolver.assetExts.push('tflite', 'wasm');
 
 // LiteRT.js loads its WebAssembly by URL, outside the bundle.

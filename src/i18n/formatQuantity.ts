@@ -14,7 +14,7 @@ export interface Quantity {
   text: string;
 }
 
-const UNKNOWN_VALUE = '—';
+export const UNKNOWN_VALUE = '—';
 const TRAILING_ZEROS = /\.?0+$/;
 const SHORT_RANGE_M = 300;
 

@@ -13,8 +13,8 @@ import type { Boat } from '../features/boat/boatRepository';
 import type { CatchDraft } from '../features/catches/form/catchDraft';
 import type { ChecklistEntry } from '../features/checklist/checklistRepository';
 import type { MaintenanceDraft } from '../features/maintenance/useMaintenance';
-import type { SpotPin } from '../features/spots/spotRepository';
 import type { SpotDraft } from '../features/spots/spotDraft';
+import type { SpotPin } from '../features/spots/spotRepository';
 import type { TideReminder } from '../features/tides/reminders/reminderRepository';
 import type { DataSetName } from '../workflows/export/dataSets';
 

@@ -21,8 +21,8 @@ export const mapPaints: Record<PaletteName, MapPaint> = {
     tintColor: 'rgba(14, 42, 84, 0.3)',
   },
   night: {
-    raster: { 'raster-saturation': -1, 'raster-brightness-min': 0.5, 'raster-brightness-max': 0 },
-    tintColor: 'rgba(56, 0, 0, 0.45)',
+    raster: { 'raster-saturation': -1, 'raster-brightness-min': 1, 'raster-brightness-max': 0 },
+    tintColor: 'rgba(70, 0, 0, 0.5)',
   },
   highContrast: {
     raster: { 'raster-hue-rotate': 180, 'raster-brightness-min': 1, 'raster-brightness-max': 0 },

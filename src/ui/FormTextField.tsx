@@ -3,9 +3,9 @@ import { type Control, Controller, type FieldPathByValue, type FieldValues } fro
 import { StyleSheet } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
-import { spacing } from '../theme/tokens';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+import { spacing } from '../theme/tokens';
 
 interface FormTextFieldProps<Values extends FieldValues> extends FieldProps, InputProps {
   control: Control<Values, unknown, unknown>;

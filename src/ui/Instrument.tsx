@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import type { Quantity } from '../i18n/formatQuantity';
+import { type Quantity, UNKNOWN_VALUE } from '../i18n/formatQuantity';
+import { fontFamily } from '../theme/tokens';
 
 interface FigureProps {
   quantity: Quantity;
@@ -20,6 +21,7 @@ export function Figure({ quantity, size = 'figure', isOnHero }: FigureProps): Re
         color={isOnHero ? 'onHero' : 'onSurface'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={quantity.value === UNKNOWN_VALUE && styles.unknown}
       >
         {quantity.value}
       </Text>
@@ -63,4 +65,8 @@ export function Instrument({
   );
 }
 
-const styles = StyleSheet.create({ figure: { gap: 3 }, unit: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  figure: { gap: 3 },
+  unknown: { fontFamily: fontFamily.regular },
+  unit: { flexShrink: 0 },
+});

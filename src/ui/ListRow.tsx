@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Column, Row, useIsCompactLayout } from './Layout';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 import { spacing, touchSize } from '../theme/tokens';
@@ -15,6 +15,8 @@ interface ListRowProps extends PropsWithChildren {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Like `trailing`, but too wide for a compact layout, where it goes below the text. */
+  wideTrailing?: ReactNode;
   /** A control of its own, beside the row's touch target. */
   control?: ReactNode;
   /** Makes a pressable row one option of a single choice. */
@@ -28,13 +30,16 @@ export function ListRow({
   spokenDetails,
   leading,
   trailing,
+  wideTrailing,
   control,
   isSelected,
   onPress,
   children,
 }: ListRowProps): ReactElement {
   const isOption = isSelected !== undefined;
-  const hasChevron = onPress !== undefined && !trailing && !control && !isOption;
+  const isCompact = useIsCompactLayout();
+  const hasChevron =
+    onPress !== undefined && !trailing && !wideTrailing && !control && !isOption && !isCompact;
   const content = (
     <>
       {leading}
@@ -44,7 +49,9 @@ export function ListRow({
         </Text>
         {subtitle !== undefined && <Caption>{subtitle}</Caption>}
         {children}
+        {isCompact && wideTrailing && <Row style={styles.belowText}>{wideTrailing}</Row>}
       </Column>
+      {!isCompact && wideTrailing}
       {trailing}
       {isOption && (
         <Icon
@@ -87,5 +94,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.inset,
     paddingVertical: 10,
   },
+  belowText: { marginTop: spacing.xs },
   control: { paddingRight: spacing.sm, paddingVertical: spacing.sm },
 });

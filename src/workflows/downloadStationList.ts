@@ -1,13 +1,12 @@
+import type { Runtime } from './runtime';
 import { STATIONS_KEY, TIDES_KEY } from '../db/queryKeys';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
 import { fetchStations } from '../features/tides/data/noaaClient';
 import { hasDownloadedStations, replaceStations } from '../features/tides/data/tideRepository';
 import { t } from '../i18n/translate';
-import type { Runtime } from './runtime';
 
 /** Downloads NOAA's station list, once. Offline it does nothing: the bundled list serves instead. */
-
 export function downloadStationList({
   database,
   failures,

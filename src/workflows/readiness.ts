@@ -15,11 +15,11 @@ import { useFavouriteIds } from '../features/tides/useTides';
 import { formatFileSize } from '../i18n/formatQuantity';
 import { formatDate } from '../i18n/formatTime';
 import { t } from '../i18n/translate';
-import { useCurrentMinuteMs } from '../services/useClock';
 import { isInsideBounds, type Position } from '../lib/geo';
 import type { LocationAccess } from '../services/location';
 import type { OfflinePack } from '../services/offlineMaps';
 import { useServices } from '../services/services';
+import { useCurrentMinuteMs } from '../services/useClock';
 
 const MIN_FREE_BYTES = 100e6;
 

@@ -3,8 +3,10 @@ import { FAVOURITES_KEY } from '../db/queryKeys';
 import { WATCHDOG_NOTIFICATION_COUNT } from '../features/anchor/watchdog';
 import { invalidateQueries } from '../features/errors/createQueryClient';
 import { runWithBanner } from '../features/errors/failureStore';
-import { listMaintenanceNotifications } from '../features/maintenance/maintenanceNotifications';
-import { MAINTENANCE_NOTIFICATION_PREFIX } from '../features/maintenance/maintenanceNotifications';
+import {
+  listMaintenanceNotifications,
+  MAINTENANCE_NOTIFICATION_PREFIX,
+} from '../features/maintenance/maintenanceNotifications';
 import {
   listOpenTasks,
   type OpenTask,

@@ -1,5 +1,5 @@
-import { refreshStations } from './refreshTides';
 import { downloadStationList } from './downloadStationList';
+import { refreshStations } from './refreshTides';
 import {
   addFreshFavourite,
   launchWithFavourite,

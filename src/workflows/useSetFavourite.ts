@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { FAVOURITES_KEY } from '../db/queryKeys';
-import { addFavourite, removeFavourite } from '../features/tides/data/tideRepository';
-import { t } from '../i18n/translate';
+
 import { reconcileReminders } from './reconcileReminders';
 import { refreshStations } from './refreshTides';
 import { useRuntime } from './runtime';
+import { FAVOURITES_KEY } from '../db/queryKeys';
+import { addFavourite, removeFavourite } from '../features/tides/data/tideRepository';
+import { t } from '../i18n/translate';
 
 export function useSetFavourite(): (change: { stationId: string; isFavourite: boolean }) => void {
   const runtime = useRuntime();

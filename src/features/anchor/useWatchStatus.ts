@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
-import { useLocationTracker } from '../location/locationTracker';
+
 import { useAnchorWatch } from './anchorMonitor';
+import { isBoatOutside } from './anchorWatch';
 import { useClock } from '../../services/useClock';
 import { MAX_FIX_AGE_MS } from '../location/fixRules';
-import { isBoatOutside } from './anchorWatch';
 import type { WatchStatus } from './views/WatchStatusChip';
+import { useLocationTracker } from '../location/locationTracker';
 
 /** True when a watch is active and cannot rely on fixes in the background. */
-
 export function useIsForegroundOnly(): boolean {
   const isWatching = useAnchorWatch(() => true) ?? false;
   return useStore(

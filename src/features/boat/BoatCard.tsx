@@ -34,7 +34,7 @@ export function BoatCard({
             <Icon name="sail-boat" color="onHero" size={32} />
           </Column>
           <Column fill>
-            <Text variant="heading" color="onHero">
+            <Text variant="heading" color="onHero" numberOfLines={2}>
               {boat?.name ?? t('boat.add')}
             </Text>
             {description !== '' && <Text color="onHeroVariant">{description}</Text>}

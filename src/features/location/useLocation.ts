@@ -4,10 +4,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { isFixFresh } from './fixRules';
 import { getGpsStatus, type GpsStatus } from './gpsStatus';
 import { type LocationState, useLocationTracker } from './locationTracker';
-import { useClock } from '../../services/useClock';
 import { getDistanceM, type Position } from '../../lib/geo';
 import { SECOND_MS } from '../../lib/time';
 import type { LocationFix } from '../../services/location';
+import { useClock } from '../../services/useClock';
 import { useForegroundStore } from '../../services/useForegroundValue';
 
 const ACCESS_POLL_INTERVAL_MS = 5 * SECOND_MS;

@@ -45,7 +45,7 @@ export function MaintenanceRow({
       subtitle={showsOnlyDue ? describeDue(entry) : history}
       spokenDetails={due?.label}
       leading={<IconTile name="wrench" tone={tone} />}
-      trailing={due && due.status !== 'later' && <StatusChip label={due.label} tone={tone} />}
+      wideTrailing={due && due.status !== 'later' && <StatusChip label={due.label} tone={tone} />}
       onPress={onPress}
     >
       {due && !showsOnlyDue && <Text variant="captionStrong">{describeDue(entry)}</Text>}

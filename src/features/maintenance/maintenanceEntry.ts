@@ -1,5 +1,5 @@
-import { addDays, countDaysBetween } from '../../lib/calendarDate';
 import type { MaintenanceEntry } from './maintenanceRepository';
+import { addDays, countDaysBetween } from '../../lib/calendarDate';
 
 export function createMaintenanceEntry(id: string, doneOn: string): MaintenanceEntry {
   return {
@@ -19,7 +19,6 @@ export function createMaintenanceEntry(id: string, doneOn: string): MaintenanceE
 }
 
 /** Fills `entry` with the task and the intervals of `previousEntry`. */
-
 export function repeatTask(
   entry: MaintenanceEntry,
   previousEntry: MaintenanceEntry,

@@ -1,13 +1,12 @@
+import type { OpenTask } from './maintenanceRepository';
 import { t } from '../../i18n/translate';
 import { fromCalendarDate } from '../../lib/calendarDate';
 import type { ScheduledNotification } from '../../services/notifications';
-import type { OpenTask } from './maintenanceRepository';
 
 export const MAINTENANCE_NOTIFICATION_PREFIX = 'maintenance:';
 const REMINDER_HOUR = 9;
 
 /** Returns a notification for the morning of the due date, until that day is over. */
-
 export function listMaintenanceNotifications(
   { id, task, nextDueOn }: OpenTask,
   today: string,

@@ -13,8 +13,8 @@ import { BOAT_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { type PagedRows, usePagedRows } from '../../db/usePagedRows';
 import { fromCalendarDate, toCalendarDate } from '../../lib/calendarDate';
-import { useClock } from '../../services/useClock';
 import { useServices } from '../../services/services';
+import { useClock } from '../../services/useClock';
 
 const STATUS_ORDER: DueState['status'][] = ['overdue', 'upcoming', 'later'];
 

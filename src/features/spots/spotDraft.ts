@@ -1,13 +1,12 @@
+import type { SpotCategory } from './spotCategories';
+import type { Spot } from './spotRepository';
 import { formatDate, formatTime } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { Position } from '../../lib/geo';
 import { useServices } from '../../services/services';
 import { useTripRecorder } from '../trips/recording/tripRecorder';
-import type { SpotCategory } from './spotCategories';
-import type { Spot } from './spotRepository';
 
 /** What the spot form edits. A new spot has no position when there is no fix. */
-
 export interface SpotDraft extends Omit<Spot, 'lat' | 'lon'> {
   position: Position | null;
   isNew: boolean;
@@ -18,7 +17,6 @@ export function toSpotDraft({ lat, lon, ...fields }: Spot): SpotDraft {
 }
 
 /** Returns a function that drafts a spot, named for the time and linked to the unfinished trip. */
-
 export function useCreateSpotDraft(): (
   position: Position | null,
   category?: SpotCategory,

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { SpotCategory } from './spotCategories';
+import { type SpotDraft, useCreateSpotDraft, toSpotDraft } from './spotDraft';
 import { saveSpot, type Spot } from './spotRepository';
 import { useDeleteSpot } from './useSpots';
 import { useDatabase } from '../../db/database';
@@ -11,7 +12,6 @@ import { useConfirm } from '../../ui/ConfirmDialog';
 import { useToast } from '../../ui/Toast';
 import { useSingleTap } from '../../ui/useSingleTap';
 import { useGetCurrentPosition } from '../location/useLocation';
-import { type SpotDraft, useCreateSpotDraft, toSpotDraft } from './spotDraft';
 
 /** Returns a function that saves a spot in one tap, by default at the current position. */
 export function useMarkSpot(

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { SPOT_CATEGORIES, type SpotCategory } from './spotCategories';
-import { saveSpot } from './spotRepository';
 import type { SpotDraft } from './spotDraft';
+import { saveSpot } from './spotRepository';
 import { useDatabase } from '../../db/database';
 import { SPOTS_KEY } from '../../db/queryKeys';
 import { t } from '../../i18n/translate';

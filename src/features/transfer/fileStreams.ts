@@ -3,7 +3,6 @@ import type { FileService, FileWriter, FileReader } from '../../services/files';
 export type WriteText = (text: string) => void;
 
 /** Leaves no partial file when `writeContent` fails or is cancelled. */
-
 export async function writeFile(
   files: FileService,
   path: string,

@@ -126,6 +126,7 @@ export const restore = {
   action: 'Restore',
   done: 'Backup restored',
   failed: 'Couldn’t restore this file',
+  noNewRecords: 'No new records',
   backupOf: 'Backup of %{name}',
   existing: { one: '1 record is already here', other: '%{count} records are already here' },
   existingReason: 'This phone’s version stays.',

@@ -106,7 +106,7 @@ function ReadinessRows({ checks }: { checks: ReadinessCheck[] }): ReactElement |
               size={28}
             />
           }
-          control={!isPassing && <Button variant="tonal" {...checkActions[name]} />}
+          wideTrailing={!isPassing && <Button variant="tonal" {...checkActions[name]} />}
         />
       ))}
     </ListCard>

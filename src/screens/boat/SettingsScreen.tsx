@@ -12,12 +12,12 @@ import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Toggle } from '../../ui/Toggle';
+import { useLastBackupText } from '../../workflows/backup/backupReminder';
 import { useDemoSwitch } from '../../workflows/demo/demoMode';
 import { eraseAllData } from '../../workflows/eraseAllData';
 import { useRuntime } from '../../workflows/runtime';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
-import { useLastBackupText } from '../../workflows/backup/backupReminder';
 
 function EraseButton(): ReactElement {
   const runtime = useRuntime();

@@ -14,7 +14,7 @@ import { t } from '../../i18n/translate';
 import { useColors } from '../../theme/theme';
 import { spacing, touchSize } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
-import { Column, Row } from '../../ui/Layout';
+import { Column, Row, useIsCompactLayout } from '../../ui/Layout';
 import { Caption, Text } from '../../ui/Text';
 
 interface ScreenProps extends PropsWithChildren {
@@ -42,12 +42,13 @@ export function TabScreen({
   actions,
   children,
 }: ScreenProps & { overline?: string }): ReactElement {
+  const titleVariant = useIsCompactLayout() ? 'heading' : 'title';
   return (
     <ScreenContainer>
       <Row style={[styles.tabHeader, { marginTop: useSafeAreaInsets().top }]}>
         <Column fill>
           {overline !== undefined && <Caption variant="captionStrong">{overline}</Caption>}
-          <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <Text role="heading" variant={titleVariant} numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
         </Column>

@@ -14,8 +14,8 @@ import { useAddCatchAction } from '../useAddCatchAction';
 import { CatchList } from './CatchList';
 import { MaintenanceList } from './MaintenanceList';
 import { SpotList } from './SpotList';
-import { useAddSpot } from './useAddSpot';
 import { TripList } from './TripList';
+import { useAddSpot } from './useAddSpot';
 
 export function LogbookScreen({ navigation, route }: TabScreenProps<'Logbook'>): ReactElement {
   const section = route.params?.section ?? 'trips';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SpotRow } from '../../features/spots/SpotRow';
 import { toSpotDraft } from '../../features/spots/spotDraft';
+import { SpotRow } from '../../features/spots/SpotRow';
 import { useSpotList } from '../../features/spots/useSpots';
 import { t } from '../../i18n/translate';
 import { useStackNavigation } from '../routes';

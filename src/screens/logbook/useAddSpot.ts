@@ -4,7 +4,6 @@ import type { Action } from '../../ui/Button';
 import { useStackNavigation } from '../routes';
 
 /** Opens an empty spot form. A typed position belongs to no trip, not even the sample trip. */
-
 export function useAddSpot(): Action {
   const navigation = useStackNavigation();
   const createSpotDraft = useCreateSpotDraft();

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InstrumentPanel } from './InstrumentPanel';
+import { UnderwayMap } from './UnderwayMap';
 import { WatchStatusChip } from '../../features/anchor/views/WatchStatusChip';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
 import { GpsChip } from '../../features/location/GpsChip';
@@ -10,9 +12,9 @@ import { LocationAccessBanner } from '../../features/location/LocationAccessBann
 import { useGetCurrentPosition, useLocationUpdates } from '../../features/location/useLocation';
 import { MapButton } from '../../features/map/MapButton';
 import { CategorySheet } from '../../features/spots/CategorySheet';
+import { toSpotDraft } from '../../features/spots/spotDraft';
 import { SpotSheet } from '../../features/spots/SpotSheet';
 import { useMarkSpot } from '../../features/spots/useMarkSpot';
-import { toSpotDraft } from '../../features/spots/spotDraft';
 import { TideHeightChip } from '../../features/tides/views/TideChips';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
 import { TripStatusChip } from '../../features/trips/TripInstruments';
@@ -22,8 +24,6 @@ import { spacing } from '../../theme/tokens';
 import { Column, Row } from '../../ui/Layout';
 import { StatusChip } from '../../ui/StatusChip';
 import type { TabScreenProps } from '../routes';
-import { InstrumentPanel } from './InstrumentPanel';
-import { UnderwayMap } from './UnderwayMap';
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
   useLocationUpdates();

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { FavouriteButton } from './FavouriteButton';
+import { useTideRefresh } from './useTideRefresh';
 import { useSettingsStore } from '../../features/settings/settingsStore';
 import { getStationTitle } from '../../features/tides/stationName';
 import { getTide } from '../../features/tides/tide';
@@ -17,8 +19,8 @@ import { StationHero } from '../../features/tides/views/StationHero';
 import { TideOutlook } from '../../features/tides/views/TideOutlook';
 import { formatZoneName } from '../../i18n/formatTime';
 import { joinDetails, t } from '../../i18n/translate';
-import { useCurrentMinuteMs } from '../../services/useClock';
 import { getDayRange } from '../../lib/timeZone';
+import { useCurrentMinuteMs } from '../../services/useClock';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -34,8 +36,6 @@ import { useRuntime } from '../../workflows/runtime';
 import { PendingRecordScreen } from '../layout/DetailScreen';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
-import { FavouriteButton } from './FavouriteButton';
-import { useTideRefresh } from './useTideRefresh';
 
 const OUTLOOK_DAY_COUNT = 7;
 

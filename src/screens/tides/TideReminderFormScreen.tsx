@@ -8,6 +8,7 @@ import {
   deleteReminder,
   REMINDER_EVENT_TYPES,
 } from '../../features/tides/reminders/reminderRepository';
+import { reminderSchema } from '../../features/tides/reminders/reminderSchema';
 import { formatDuration } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import { ChoiceChip } from '../../ui/ChoiceChip';
@@ -19,7 +20,6 @@ import { useRuntime } from '../../workflows/runtime';
 import { SAVE_REMINDER_META, saveTideReminder } from '../../workflows/saveTideReminder';
 import { FormScreen } from '../layout/FormScreen';
 import type { StackScreenProps } from '../routes';
-import { reminderSchema } from '../../features/tides/reminders/reminderSchema';
 
 const LEAD_PRESETS_MIN = [0, 15, 30, 60, 120, 180];
 export function TideReminderFormScreen({

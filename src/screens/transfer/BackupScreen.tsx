@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useChooseFile } from './useChooseFile';
-
 import { JobButton } from '../../features/transfer/JobButton';
 import { useJob } from '../../features/transfer/useJob';
 import { useActiveTrip } from '../../features/trips/recording/tripRecorder';
-
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 import { ListCard } from '../../ui/Card';

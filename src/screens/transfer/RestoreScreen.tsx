@@ -16,10 +16,11 @@ function renderReport({
   newCounts,
   existingCount,
 }: RestoreReport): ReactElement {
+  const hasNewRecords = Object.values(newCounts).some((count) => count > 0);
   return (
     <>
       <CountsHero
-        title={t('transfer.willBeAdded')}
+        title={t(hasNewRecords ? 'transfer.willBeAdded' : 'restore.noNewRecords')}
         counts={DATA_SET_NAMES.map((name) => [t(`logbook.sections.${name}`), newCounts[name]])}
       />
       <ListCard>

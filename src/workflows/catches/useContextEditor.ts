@@ -21,7 +21,6 @@ import { useRuntime } from '../runtime';
 import { deriveSpotAndTide, deriveContextFromTime, deriveContextFromTrip } from './catchContext';
 
 /** Applies edits of the catch's context, and then derives the parts that the user has not edited. */
-
 export function useContextEditor(
   { form }: SaveForm<CatchFields>,
   { isNew }: CatchDraft,

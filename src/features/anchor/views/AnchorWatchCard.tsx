@@ -8,9 +8,8 @@ import { Caption } from '../../../ui/Text';
 import { useSetting } from '../../settings/settingsStore';
 import { useAnchorWatch } from '../anchorMonitor';
 import { describeDrift } from '../anchorText';
-import { useIsForegroundOnly } from '../useWatchStatus';
 import { WatchStatusChip } from './WatchStatusChip';
-import { useWatchStatus } from '../useWatchStatus';
+import { useIsForegroundOnly, useWatchStatus } from '../useWatchStatus';
 
 export function AnchorWatchCard({ onPress }: { onPress: () => void }): ReactElement | null {
   const lengthUnit = useSetting('lengthUnit');
@@ -24,7 +23,7 @@ export function AnchorWatchCard({ onPress }: { onPress: () => void }): ReactElem
         title={t('anchor.isOn')}
         subtitle={hasFix ? drift : t('location.waitingForFix')}
         leading={<IconTile name="anchor" />}
-        trailing={<WatchStatusChip />}
+        wideTrailing={<WatchStatusChip />}
         onPress={onPress}
       >
         {isForegroundOnly && (

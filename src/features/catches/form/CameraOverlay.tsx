@@ -82,7 +82,7 @@ export function CameraOverlay({ onPhoto, onClose }: CameraOverlayProps): ReactEl
       )}
       <Row gap="sm" align="stretch">
         <Button fill isLarge variant="outlined" label={t('common.cancel')} onPress={onClose} />
-        {status === 'ready' && (
+        {isGranted && status === 'ready' && (
           <Button
             fill
             isLarge

@@ -1,6 +1,6 @@
+import { type CatchDraft, draftSchema } from './catchDraft';
 import { parseJson } from '../../../lib/parseJson';
 import type { KeyValueService } from '../../../services/storage';
-import { type CatchDraft, draftSchema } from './catchDraft';
 
 const DRAFT_STORAGE_KEY = 'wakeline.catchDraft';
 
@@ -14,7 +14,6 @@ export function storeCatchDraft(
 }
 
 /** Returns the draft of a form that was open when the app was killed. */
-
 export async function loadCatchDraft(keyValue: KeyValueService): Promise<CatchDraft | null> {
   return parseJson((await keyValue.getItem(DRAFT_STORAGE_KEY)) ?? '', draftSchema);
 }

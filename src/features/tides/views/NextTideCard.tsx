@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { CurrentTide } from './CurrentTide';
+import { TidePromptCard } from './TidePromptCard';
 import { formatTideHeight } from '../../../i18n/formatQuantity';
 import { formatDuration, formatTime, formatZoneName } from '../../../i18n/formatTime';
 import { joinDetails, t } from '../../../i18n/translate';
-import { useCurrentMinuteMs } from '../../../services/useClock';
 import { HOUR_MS, SECOND_MS } from '../../../lib/time';
+import { useCurrentMinuteMs } from '../../../services/useClock';
 import { HERO_SHADE_COLOR, spacing } from '../../../theme/tokens';
 import { HeroCard } from '../../../ui/HeroCard';
 import { Icon } from '../../../ui/Icon';
@@ -21,8 +23,6 @@ import { getStationTitle } from '../stationName';
 import { getTide } from '../tide';
 import { describeEvent } from '../tideText';
 import type { StationTides } from '../tideTypes';
-import { CurrentTide } from './CurrentTide';
-import { TidePromptCard } from './TidePromptCard';
 
 const PLOT_AREA = { height: 100, curveTop: 28, curveBottom: 70 };
 

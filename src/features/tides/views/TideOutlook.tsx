@@ -8,7 +8,7 @@ import { isInRange, type TimeRange } from '../../../lib/time';
 import { spacing } from '../../../theme/tokens';
 import { ListCard } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
-import { Column, Row } from '../../../ui/Layout';
+import { Column, Row, useIsCompactLayout } from '../../../ui/Layout';
 import { Caption, Text } from '../../../ui/Text';
 import { useSetting } from '../../settings/settingsStore';
 import { isEventEstimated, listTideEvents } from '../tide';
@@ -17,6 +17,7 @@ import type { StationTides, TideEvent } from '../tideTypes';
 
 function EventCell({ event, timeZone }: { event: TideEvent; timeZone: string }): ReactElement {
   const lengthUnit = useSetting('lengthUnit');
+  const timeVariant = useIsCompactLayout() ? 'label' : 'captionStrong';
   const isHigh = event.kind === 'high';
   return (
     <Column
@@ -25,7 +26,7 @@ function EventCell({ event, timeZone }: { event: TideEvent; timeZone: string }):
       aria-label={describeEvent(event, timeZone, lengthUnit)}
       style={styles.event}
     >
-      <Text variant="captionStrong">{formatTime(event.timeMs, timeZone).text}</Text>
+      <Text variant={timeVariant}>{formatTime(event.timeMs, timeZone).text}</Text>
       <Row>
         <Icon
           name={isHigh ? 'arrow-up-bold' : 'arrow-down-bold'}
