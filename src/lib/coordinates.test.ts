@@ -48,6 +48,7 @@ it.each([
   ['41.5 26 N 71 21 W', 'unreadable'],
   ['-41.4 N 71.3 W', 'unreadable'],
   ['41 60.0 N 71 21 W', 'minutesRange'],
+  ['41 26.46 71 21.78', 'missingHemispheres'],
   ['-122.4, 37.8', 'latitudeRange'],
   ['41, 181', 'longitudeRange'],
 ])('rejects %j as %s', (text, error) => {

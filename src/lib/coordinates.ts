@@ -1,6 +1,7 @@
 import type { Position } from './geo';
 
-export type PositionError = 'unreadable' | 'latitudeRange' | 'longitudeRange' | 'minutesRange';
+export type PositionError =
+  'unreadable' | 'latitudeRange' | 'longitudeRange' | 'minutesRange' | 'missingHemispheres';
 export type PositionResult = { position: Position } | { error: PositionError };
 
 interface Angle {
@@ -41,6 +42,12 @@ export function parsePosition(text: string): PositionResult {
   }
   const minutesAndSeconds = angles.flatMap((angle) => angle.numbers.slice(1));
   if (minutesAndSeconds.some((number) => Number(number) >= 60)) return { error: 'minutesRange' };
+
+  // Unsigned decimal degrees mean north and east. Minutes are copied from a display with letters.
+  const hasDirection = angles.some(
+    ({ numbers, hemisphere }) => hemisphere ?? /^[+-]/.test(numbers.join()),
+  );
+  if (minutesAndSeconds.length > 0 && !hasDirection) return { error: 'missingHemispheres' };
 
   const position = { lat: toDegrees(latAngle), lon: toDegrees(lonAngle) };
   if (Math.abs(position.lat) > 90) return { error: 'latitudeRange' };

@@ -39,6 +39,11 @@ export function getSpeciesName(label: string): string {
   return gameFish.find((name) => name.toLowerCase().replaceAll(' ', '-') === label) ?? label;
 }
 
+/** Gives a name from the bundled list its listed capitalisation, so that it has one spelling. */
+export function normalizeSpecies(typedName: string): string {
+  return gameFish.find((name) => name.toLowerCase() === typedName.toLowerCase()) ?? typedName;
+}
+
 /** Returns the names in which each typed word begins a word, the user's own species first. */
 export function completeSpecies(text: string, loggedSpecies: string[]): string[] {
   const prefixes = toSearchWords(text).map((word) => ` ${word}`);

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { t } from '../../i18n/translate';
+import { parseMeasurement } from '../../lib/parseMeasurement';
 import { parseNumber } from '../../lib/parseNumber';
-import { convertFromSi, convertToSi, type Unit } from '../../lib/units';
+import { convertFromSi, type Unit } from '../../lib/units';
 
 /** Describes an optional number field. With a `unit`, the limits and the value are in SI. */
 export interface NumberField {
@@ -11,11 +12,8 @@ export interface NumberField {
   max: number;
 }
 
-const UNIT_MARKS: Partial<Record<Unit, RegExp>> = {
-  in: /(in|inch|inches|["”])\.?$/i,
-  ft: /(ft|feet|['’])\.?$/i,
-  lb: /(lbs?|pounds?)\.?$/i,
-};
+/** The fields without a unit hold dollars or engine hours. */
+const DOLLAR_OR_HOUR_MARK = /^\$|(h|hrs?|hours?)$/i;
 
 function toDisplayValue(value: number, { unit }: NumberField): number {
   return unit ? convertFromSi(value, unit) : value;
@@ -31,15 +29,16 @@ export function createNumberSchema(
   initialValue: number | null,
 ): z.ZodType<number | null, string> {
   const { unit, min = 0, max } = field;
-  const unitMark = unit ? (UNIT_MARKS[unit] ?? new RegExp(`${unit}$`, 'i')) : /^\$|h$/;
+
   return z
     .string()
     .trim()
     .transform((text, context) => {
       if (text === toNumberText(initialValue, field)) return initialValue;
       if (text === '') return null;
-      const typedValue = parseNumber(text.replace(unitMark, ''));
-      const value = typedValue !== null && unit ? convertToSi(typedValue, unit) : typedValue;
+      const value = unit
+        ? parseMeasurement(text, unit)
+        : parseNumber(text.replace(DOLLAR_OR_HOUR_MARK, ''));
       if (value !== null && value >= min && value <= max) return value;
       context.addIssue(
         value === null

@@ -75,6 +75,7 @@ export const forms = {
     unreadable: 'Enter a latitude and a longitude, such as 41 26.46 N, 71 21.78 W.',
     latitudeRange: 'Latitude can’t be more than 90°. It comes before the longitude.',
     longitudeRange: 'Longitude can’t be more than 180°.',
+    missingHemispheres: 'Add N or S, and E or W, as in 41 26.46 N, 71 21.78 W.',
     minutesRange: 'Minutes and seconds must be less than 60.',
   },
   useCurrentPosition: 'Use current position',

@@ -47,5 +47,6 @@ export const trips = {
   deleteFailed: 'Couldn’t delete the trip',
   search: 'Search trips',
   emptyTitle: 'No trips yet — start one from Today',
+  underwayTitle: 'Your trip appears here when you end it',
   emptyMessage: 'Your route, speed and catches are saved here, on this phone only.',
 };

@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useCreateSettingsAction } from '../../features/device/useSettingsAction';
 import { useLocationUpdates } from '../../features/location/useLocation';
 import { useAccessProblem, useGetAccessAction } from '../../features/location/useLocationAccess';
+import { useOfflinePacks } from '../../features/offlineMaps/mapDownloader';
 import { useFavouriteIds } from '../../features/tides/useTides';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../services/services';
@@ -65,6 +66,7 @@ function useCheckActions(): Record<ReadinessCheck['name'], Action & { isBusy?: b
   const favouriteIds = useFavouriteIds() ?? [];
   const problem = useAccessProblem();
   const getAccessAction = useGetAccessAction();
+  const isDownloading = useOfflinePacks()?.some(({ state }) => state === 'active');
   const gpsHelp = {
     label: t('readiness.help'),
     onPress: () =>
@@ -83,7 +85,10 @@ function useCheckActions(): Record<ReadinessCheck['name'], Action & { isBusy?: b
       isBusy: useIsRefreshingTides(),
       onPress: () => void refreshStations(runtime, favouriteIds),
     },
-    map: { label: t('offlineMaps.download'), onPress: () => navigation.navigate('OfflineMaps') },
+    map: {
+      label: t(isDownloading ? 'common.open' : 'offlineMaps.download'),
+      onPress: () => navigation.navigate('OfflineMaps'),
+    },
     storage: useCreateSettingsAction()(useServices().system.openStorageSettings),
     checklist: { label: t('common.open'), onPress: () => navigation.navigate('Checklist') },
   };

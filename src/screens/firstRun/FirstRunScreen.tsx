@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +18,7 @@ import { Column } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { Caption } from '../../ui/Text';
 import { useDemoSwitch } from '../../workflows/demo/demoMode';
+import { HeroStatusBar } from '../layout/HeroStatusBar';
 import { useChooseFile } from '../transfer/useChooseFile';
 
 export function FirstRunScreen(): ReactElement {
@@ -28,7 +27,6 @@ export function FirstRunScreen(): ReactElement {
   const selectedDistanceUnit = useSetting('distanceUnit');
   const { setDemoMode, isSwitching } = useDemoSwitch();
   const chooseBackup = useChooseFile('Restore');
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
   async function startEmpty(): Promise<void> {
@@ -38,7 +36,7 @@ export function FirstRunScreen(): ReactElement {
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.grow}>
-      {isFocused && <StatusBar style="light" />}
+      <HeroStatusBar />
       <FirstRunHero />
       <Column
         gap="md"

@@ -31,6 +31,7 @@ import { ListRow } from '../../ui/ListRow';
 import { StatusChip } from '../../ui/StatusChip';
 import { Caption, Text } from '../../ui/Text';
 import { DetailScreen, PendingRecordScreen } from '../layout/DetailScreen';
+import { HeroStatusBar } from '../layout/HeroStatusBar';
 import { type StackScreenProps, useStackNavigation } from '../routes';
 
 const MAP_ZOOM = 12.5;
@@ -48,6 +49,7 @@ function CatchCover({ record }: { record: Catch }): ReactElement {
   if (record.photoPath === null && getCatchPosition(record)) return <CatchMap record={record} />;
   return (
     <Column fill align="center" justify="center">
+      <HeroStatusBar />
       <HeroBackground />
       {record.photoPath === null ? (
         <Icon name="fish" color="onHeroVariant" size={96} />

@@ -70,6 +70,14 @@ it('takes the time and position of the end of an earlier trip that is picked', a
   });
 });
 
+it('saves a listed species in its listed spelling', async () => {
+  await typeText('Species', 'striped BASS ');
+
+  await pressButton('Save catch');
+
+  expect(await listNewCatches()).toMatchObject([{ species: 'Striped bass' }]);
+});
+
 it('saves a typed position', async () => {
   await pressButton(/, Position$/);
   await typeText('Position', '41.44, -71.36');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTripCatchCount } from '../../features/catches/useCatches';
 import { useSetting } from '../../features/settings/settingsStore';
+import { useHasTrip } from '../../features/trips/recording/tripRecorder';
 import { TripRow } from '../../features/trips/TripRow';
 import { useTripList, useTripTotals } from '../../features/trips/useTrips';
 import { formatDistance } from '../../i18n/formatQuantity';
@@ -37,6 +38,7 @@ function CatchCountChip({ tripId }: { tripId: string }): ReactElement | null {
 export function TripList(): ReactElement {
   const navigation = useStackNavigation();
   const list = useTripList();
+  const hasTrip = useHasTrip();
   return (
     <SearchableList
       list={list}
@@ -50,7 +52,7 @@ export function TripList(): ReactElement {
         />
       )}
       emptyState={{
-        title: t('trips.emptyTitle'),
+        title: t(hasTrip ? 'trips.underwayTitle' : 'trips.emptyTitle'),
         message: t('trips.emptyMessage'),
         action: {
           label: t('logbook.goToToday'),

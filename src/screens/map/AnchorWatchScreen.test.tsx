@@ -64,6 +64,24 @@ it('offers to widen the radius after an alarm is acknowledged on another screen'
   expect(screen.getByText('Holding')).toBeOnTheScreen();
 });
 
+it('zooms out to keep a dragging boat in view', async () => {
+  const runtime = await openWatch();
+  const initialZoom = getMapProps().camera.zoom;
+
+  await emitFixes(runtime, createFixesAt([79]));
+
+  expect(getMapProps().camera.zoom).toBeCloseTo(initialZoom - 1);
+});
+
+it('closes when the watch is stopped', async () => {
+  await openWatch();
+
+  await pressButton('Stop anchor watch');
+  await pressButton('Stop anchor watch');
+
+  expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
+});
+
 it('plays the real sound for a test until the sheet closes', async () => {
   await openWatch();
 

@@ -104,7 +104,11 @@ export function AnchorWatchScreen({ navigation }: StackScreenProps<'AnchorWatch'
             />
           )}
           {watch && !movedAnchor && (
-            <WatchPanel watch={watch} onMoveAnchor={() => setMovedAnchor(watch.anchor)} />
+            <WatchPanel
+              watch={watch}
+              onMoveAnchor={() => setMovedAnchor(watch.anchor)}
+              onStopped={() => navigation.goBack()}
+            />
           )}
           {watch && movedAnchor && (
             <MoveAnchorPanel

@@ -18,6 +18,7 @@ import { SAVE_REMINDER_META, saveTideReminder } from '../../workflows/saveTideRe
 import { PendingRecordScreen } from '../layout/DetailScreen';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
+import { useTideRefresh } from './useTideRefresh';
 
 const DEFAULT_LEAD_MIN = 30;
 
@@ -29,6 +30,7 @@ export function TideRemindersScreen({
   const runtime = useRuntime();
   const tides = useStationTides(stationId);
   const reminders = useStationReminders(stationId);
+  const { refreshButton } = useTideRefresh([stationId]);
   const { mutate: saveReminder } = useMutation({
     mutationFn: (reminder: TideReminder) => saveTideReminder(runtime, reminder),
     meta: SAVE_REMINDER_META,
@@ -54,6 +56,7 @@ export function TideRemindersScreen({
   return (
     <StackScreen
       title={t('reminders.title')}
+      actions={refreshButton}
       footer={<Button isLarge icon="plus" label={t('reminders.add')} onPress={addReminder} />}
     >
       <ScreenScroll>

@@ -13,7 +13,7 @@ import { MapButton } from '../../map/MapButton';
 import { getZoomForScale } from '../../map/mapScale';
 import { createBoatMarker, createPinMarker } from '../../map/markers';
 import { useAnchorWatch } from '../anchorMonitor';
-import { isBoatOutside } from '../anchorWatch';
+import { getDriftM, isBoatOutside } from '../anchorWatch';
 import { createCircleOverlay, createLineOverlay } from './anchorOverlays';
 
 /** The circle's diameter as a fraction of the map's shorter side. */
@@ -32,13 +32,16 @@ export function AnchorMap({ anchor, radiusM, onAnchorMove }: AnchorMapProps): Re
   const watch = useAnchorWatch((state) => state);
   const [sideLength, setSideLength] = useState(300);
   const [isPanned, setIsPanned] = useState(false);
+  const driftM = watch && !onAnchorMove ? getDriftM(watch) : 0;
+  // Widens in steps of half a radius, so that a dragging boat stays in view at a steady zoom.
+  const viewRadiusM = Math.max(radiusM, (Math.ceil((2 * driftM) / radiusM) * radiusM) / 2);
   const camera = useMemo((): MapCamera | null => {
     if (!anchor || isPanned) return null;
     return {
       center: toLonLat(anchor),
-      zoom: getZoomForScale((2 * radiusM) / (CIRCLE_SIZE_FRACTION * sideLength), anchor.lat),
+      zoom: getZoomForScale((2 * viewRadiusM) / (CIRCLE_SIZE_FRACTION * sideLength), anchor.lat),
     };
-  }, [anchor, radiusM, sideLength, isPanned]);
+  }, [anchor, viewRadiusM, sideLength, isPanned]);
   const color = watch && anchor && isBoatOutside({ ...watch, anchor }) ? 'error' : 'success';
   const anchorMarker =
     anchor &&

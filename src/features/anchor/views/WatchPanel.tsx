@@ -44,20 +44,26 @@ function SilencedBanner({ watch }: { watch: AnchorWatch }): ReactElement | null 
 interface WatchPanelProps {
   watch: AnchorWatch;
   onMoveAnchor: () => void;
+  onStopped: () => void;
 }
 
-export function WatchPanel({ watch, onMoveAnchor }: WatchPanelProps): ReactElement {
+export function WatchPanel({ watch, onMoveAnchor, onStopped }: WatchPanelProps): ReactElement {
   const { changeCircle, stopWatch } = useAnchorMonitor();
   const confirm = useConfirm();
   const driftM = useWatchStatus() === 'noFix' ? null : getDriftM(watch);
   const bearingDeg =
     (driftM ?? 0) >= MIN_BEARING_DISTANCE_M ? getBearingDeg(watch.boat, watch.anchor) : null;
 
+  function stopAndClose(): void {
+    void stopWatch();
+    onStopped();
+  }
+
   function confirmStop(): void {
     confirm({
       title: t('anchor.stopTitle'),
       message: t('anchor.stopMessage'),
-      action: { label: t('anchor.stop'), onPress: () => void stopWatch() },
+      action: { label: t('anchor.stop'), onPress: stopAndClose },
       isDestructive: true,
       cancelLabel: t('anchor.keepWatching'),
     });

@@ -12,6 +12,7 @@ import {
 } from '../../forms/fieldSchemas';
 import { createNumberSchema, type NumberField, toNumberText } from '../../forms/measurementFields';
 import { type Catch, getCatchPosition } from '../catchRecord';
+import { normalizeSpecies } from '../catchText';
 
 /** The record being edited, with the text of the fields that must be parsed. */
 const fieldsSchema = catchSchema.extend({
@@ -78,7 +79,7 @@ export function createCatchFormSchema(
   const { length, weight, tideHeight } = getNumberFields(lengthUnit);
   return fieldsSchema
     .extend({
-      species: optionalNameSchema,
+      species: optionalNameSchema.transform(normalizeSpecies),
       notes: notesSchema,
       caughtAtMs: z
         .number()
