@@ -14,8 +14,8 @@ INPUT_SIZE_PX = 224
 BATCH_SIZE = 32
 OVERSAMPLING_THRESHOLD = 250
 FIRST_TRAINABLE_LAYER = "block_4_expand"
-# (image size, epoch count). An epoch at 160 px costs half as much as one at the input size.
-STAGES = [(160, 20), (INPUT_SIZE_PX, 6)]
+# (image size, epoch count, fraction of blank frames). An epoch at 160 px costs half as much.
+STAGES = [(160, 20, 0.0), (INPUT_SIZE_PX, 4, 0.0), (INPUT_SIZE_PX, 2, 0.03)]
 
 
 def list_photos(directory: Path, labels: list[str], *, oversample: bool) -> tf.data.Dataset:
@@ -49,6 +49,25 @@ def load_batches(photos: tf.data.Dataset, size_px: int, *, augment: bool) -> tf.
 
     examples = photos.shuffle(len(photos)).map(load_example, tf.data.AUTOTUNE)
     return examples.batch(BATCH_SIZE, drop_remainder=augment).prefetch(2)
+
+
+def add_blank_frames(
+    batches: tf.data.Dataset, labels: list[str], fraction: float
+) -> tf.data.Dataset:
+    """Replaces `fraction` of the photos with gradients, as of a pocket or the sky."""
+    blank_target = tf.one_hot(labels.index("not-a-fish"), len(labels))
+
+    def replace_photos(images: tf.Tensor, targets: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+        is_blank = tf.random.uniform([BATCH_SIZE, 1]) < fraction
+        corners = tf.image.resize(images, [2, 2]) * tf.random.uniform([BATCH_SIZE, 1, 1, 1])
+        brightness = tf.random.uniform([BATCH_SIZE, 1, 1, 1], -1.2, 1.2)
+        blanks = tf.clip_by_value(tf.image.resize(corners + brightness, images.shape[1:3]), -1, 1)
+        return (
+            tf.where(is_blank[:, :, None, None], blanks, images),
+            tf.where(is_blank, blank_target, targets),
+        )
+
+    return batches.map(replace_photos)
 
 
 def build_classifier(backbone: keras.Model, label_count: int, step_count: int) -> keras.Model:
@@ -99,12 +118,13 @@ def train_classifier() -> None:
     sample_batches = load_batches(training_photos, INPUT_SIZE_PX, augment=False).rebatch(64)
     sample_images, _ = next(sample_batches.as_numpy_iterator())
     backbone = build_backbone(arguments.backbone_directory, sample_images)
-    step_count = sum(count for _, count in STAGES) * (len(training_photos) // BATCH_SIZE)
+    step_count = sum(count for _, count, _ in STAGES) * (len(training_photos) // BATCH_SIZE)
     classifier = build_classifier(backbone, len(labels), step_count)
 
-    for size_px, epoch_count in STAGES:
+    for size_px, epoch_count, blank_fraction in STAGES:
+        training_batches = load_batches(training_photos, size_px, augment=True)
         classifier.fit(
-            load_batches(training_photos, size_px, augment=True),
+            add_blank_frames(training_batches, labels, blank_fraction),
             validation_data=load_batches(validation_photos, size_px, augment=False),
             epochs=epoch_count,
             callbacks=[keras.callbacks.ModelCheckpoint(photos_directory / "checkpoint.keras")],

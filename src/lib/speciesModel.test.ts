@@ -15,7 +15,8 @@ function selectLabels(confidences) {
 it.each([
   [{ tuna: 0.3, cobia: 0.25, shark: 0.22, snook: 0.2 }, ['tuna', 'cobia', 'shark']],
   [{ tuna: 0.15, cobia: 0.149 }, ['tuna']],
-  [{ 'not-a-fish': 0.5, tuna: 0.4 }, []],
+  [{ tuna: 0.5, 'not-a-fish': 0.15 }, []],
+  [{ 'other-fish': 0.5, tuna: 0.4 }, []],
   [{ tuna: 0.5, 'other-fish': 0.4 }, ['tuna']],
 ])('suggests from the scores %j the labels %j', (confidences, expectedLabels) => {
   expect(selectLabels(confidences)).toEqual(expectedLabels);

@@ -5,9 +5,12 @@ import labels from '../../assets/model/labels.json';
 export const MODEL_INPUT_SIZE_PX = 224;
 const MIN_CONFIDENCE = 0.15;
 const MAX_SUGGESTION_COUNT = 3;
-const BACKGROUND_LABELS = ['not-a-fish', 'other-fish'];
+const NO_FISH_LABEL = 'not-a-fish';
+const OTHER_FISH_LABEL = 'other-fish';
 
-export const SPECIES_LABELS = labels.filter((label) => !BACKGROUND_LABELS.includes(label));
+export const SPECIES_LABELS = labels.filter(
+  (label) => label !== NO_FISH_LABEL && label !== OTHER_FISH_LABEL,
+);
 
 export interface Suggestion {
   label: string;
@@ -38,13 +41,12 @@ export function rankLabels(scores: ArrayLike<number>): Suggestion[] {
     .sort((a, b) => b.confidence - a.confidence);
 }
 
-/** Returns nothing when the photo is most likely not a fish that the model knows. */
+/** Returns nothing when the photo may show no fish, or most likely shows an unlisted one. */
 export function selectSuggestions(scores: ArrayLike<number>): Suggestion[] {
-  const ranking = rankLabels(scores);
-  if (BACKGROUND_LABELS.includes(ranking[0]?.label ?? '')) return [];
-  return ranking
-    .filter(
-      ({ label, confidence }) => confidence >= MIN_CONFIDENCE && SPECIES_LABELS.includes(label),
-    )
+  const candidates = rankLabels(scores).filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+  if (candidates.some(({ label }) => label === NO_FISH_LABEL)) return [];
+  if (candidates[0]?.label === OTHER_FISH_LABEL) return [];
+  return candidates
+    .filter(({ label }) => label !== OTHER_FISH_LABEL)
     .slice(0, MAX_SUGGESTION_COUNT);
 }
