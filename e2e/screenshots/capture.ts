@@ -13,12 +13,10 @@ export async function preparePage({ page }) {
 export async function captureScreen(page, name) {
   // Animations and map tiles have no completion event that covers them all.
   await page.waitForTimeout(900);
-  await page
-    .getByRole('main')
-    .screenshot({
-      path: `screenshots/${test.info().project.name}/${name}.png`,
-      style: '.wide .phone { border-radius: 0 }',
-    });
+  await page.getByRole('main').screenshot({
+    path: `screenshots/${test.info().project.name}/${name}.png`,
+    style: '.wide .phone { border-radius: 0 }',
+  });
 }
 
 export async function scrollToEnd(page) {
