@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { REMINDER_EVENT_TYPES } from './reminderRepository';
 import { t } from '../../../i18n/translate';
 
-export const MAX_LEAD_MIN = 180;
+const MAX_LEAD_MIN = 180;
 const LEAD_ERROR = t('reminders.leadError', { max: MAX_LEAD_MIN });
 
 export const reminderSchema = z.object({
