@@ -49,6 +49,8 @@ export const errors = {
   missingMessage: 'This entry has been deleted.',
   newerSchema: 'It was saved by a newer version of Wakeline. Update the app to open it.',
   notEnoughSpace: 'This needs about %{required}, and only %{free} is free.',
+  notLoadedTitle: 'This didn’t load',
+  notLoadedMessage: 'Nothing has been deleted. Tap Retry above.',
   offline: 'No connection.',
   openLink: 'Couldn’t open the link',
   openSettings: 'Couldn’t open your phone’s settings',

@@ -3,9 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { ChecklistEditor } from '../../features/checklist/ChecklistEditor';
 import { ChecklistView } from '../../features/checklist/ChecklistView';
 import { useChecklist } from '../../features/checklist/useChecklist';
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/EmptyState';
 import { ScreenScroll, StackScreen } from '../layout/Screen';
 import type { StackScreenProps } from '../routes';
 
@@ -14,7 +15,7 @@ export function ChecklistScreen({ navigation }: StackScreenProps<'Checklist'>): 
   const [isEditing, setIsEditing] = useState(false);
 
   function renderContent(): ReactElement {
-    if (!checklist) return <LoadingState />;
+    if (!checklist) return <PendingReadState />;
     if (isEditing)
       return (
         <ChecklistEditor

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useCreateSettingsAction } from '../../features/device/useSettingsAction';
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { useLocationUpdates } from '../../features/location/useLocation';
 import { useAccessProblem, useGetAccessAction } from '../../features/location/useLocationAccess';
 import { useOfflinePacks } from '../../features/offlineMaps/mapDownloader';
@@ -13,7 +14,6 @@ import { useColors } from '../../theme/theme';
 import { type Action, Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { useConfirm } from '../../ui/ConfirmDialog';
-import { LoadingState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
@@ -130,7 +130,7 @@ export function ReadinessScreen(): ReactElement {
           <ReadinessRows checks={checks.filter(({ isPassing }) => isPassing)} />
         </ScreenScroll>
       ) : (
-        <LoadingState />
+        <PendingReadState />
       )}
     </StackScreen>
   );

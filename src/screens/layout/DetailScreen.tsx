@@ -10,11 +10,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { ScreenContainer, ScreenScroll, StackScreen } from './Screen';
 import { ErrorBanner } from '../../features/errors/ErrorBanner';
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { MapPanel } from '../../features/map/MapPanel';
 import { t } from '../../i18n/translate';
 import { useColors } from '../../theme/theme';
 import { radius, spacing, touchSize } from '../../theme/tokens';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Layout';
 
@@ -90,7 +91,7 @@ export function PendingRecordScreen({
           message={t('errors.missingMessage')}
         />
       ) : (
-        <LoadingState />
+        <PendingReadState />
       )}
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { CATCHES_KEY } from '../../db/queryKeys';
 import { useDatabaseQuery } from '../../db/useDatabaseQuery';
 import { describeSize, getCatchTitle } from '../../features/catches/catchText';
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { CountsCard, TimeOfDayCard } from '../../features/insights/InsightCharts';
 import { type CatchInsights, getCatchInsights } from '../../features/insights/insightsRepository';
 import { useSetting } from '../../features/settings/settingsStore';
@@ -13,7 +14,7 @@ import { joinDetails, t } from '../../i18n/translate';
 import { getYearRange } from '../../lib/time';
 import { useClock } from '../../services/useClock';
 import { ListCard } from '../../ui/Card';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/EmptyState';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/Icon';
 import { Instrument } from '../../ui/Instrument';
@@ -142,7 +143,7 @@ export function InsightsScreen(): ReactElement {
             )}
           </>
         ) : (
-          <LoadingState />
+          <PendingReadState />
         )}
       </ScreenScroll>
     </StackScreen>

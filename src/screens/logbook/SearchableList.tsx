@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PagedRows } from '../../db/usePagedRows';
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { formatDate } from '../../i18n/formatTime';
 import { t } from '../../i18n/translate';
 import type { TimeRange } from '../../lib/time';
 import { spacing } from '../../theme/tokens';
-import { EmptyState, type EmptyStateProps, LoadingState } from '../../ui/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { SearchField } from '../../ui/SearchField';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -45,7 +46,7 @@ export function SearchableList<Row extends { id: string }>({
       <View style={styles.search}>
         <SearchField label={searchLabel} value={query} onChange={setQuery} />
       </View>
-      {!rows && <LoadingState />}
+      {!rows && <PendingReadState />}
       {rows?.length === 0 && (
         <ScreenScroll>
           <EmptyState

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PendingReadState } from '../../features/errors/PendingReadState';
 import { useCoarsePosition, useLocationUpdates } from '../../features/location/useLocation';
 import { useSetting } from '../../features/settings/settingsStore';
 import { createStationSearch, sortStations } from '../../features/tides/stationSearch';
@@ -13,7 +14,7 @@ import { getDistanceM } from '../../lib/geo';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { CardSlice } from '../../ui/Card';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/Icon';
 import { Column } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
@@ -129,7 +130,7 @@ export function TidesScreen({ navigation }: TabScreenProps<'Tides'>): ReactEleme
           )}
         />
       ) : (
-        <LoadingState />
+        <PendingReadState />
       )}
     </TabScreen>
   );
